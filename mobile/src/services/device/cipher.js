@@ -17,7 +17,10 @@ async function importKey(keyText) {
   }
 
   async function decryptBytes(sealedBytes) {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key);
+    const sealedData = AESSealedData.fromCombined(sealedBytes);
+    const bytes = await aesDecryptAsync(sealedData, key);
+    // Android returns a buffer of Cipher.getOutputSize bytes, which may exceed the plaintext.
+    return bytes.subarray(0, sealedBytes.length - sealedData.ivSize - sealedData.tagSize);
   }
 
   async function encryptText(text) {
