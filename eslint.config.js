@@ -76,6 +76,7 @@ export default [
   {
     files: ['domain/**/*.js'],
     ignores: TEST_FILES,
+    languageOptions: { globals: { TextEncoder: 'readonly' } },
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -1,0 +1,13 @@
+export const EARTH_RADIUS_M = 6_371_000;
+
+export const toRadians = (degrees) => (degrees * Math.PI) / 180;
+
+/** Returns the haversine distance between two `{ lat, lng }` points, in whole metres. */
+export function calculateDistanceM(from, to) {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine))));
+}

@@ -1,0 +1,16 @@
+export const MAX_PUSH_ITEM_COUNT = 100;
+export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
+export const MAX_LINE_COUNT = 300;
+export const MAX_QTY = 1_000_000;
+export const MAX_AMOUNT_PAISE = 100_000_000_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_ROUTE_CUSTOMER_COUNT = 5000;
+export const MAX_MEDIA_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_UNPACKED_BYTES = 100 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_REPORT_DAY_COUNT = 366;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_BYTES = 72;

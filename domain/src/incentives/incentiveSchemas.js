@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import {
+  amountSchema,
+  basisPointsSchema,
+  buildUpdateSchema,
+  idSchema,
+  monthSchema,
+  timeSchema,
+} from '../common/fieldSchemas.js';
+
+export const INCENTIVE_BASES = ['sales', 'collections'];
+
+const ruleFields = {
+  basis: z.enum(INCENTIVE_BASES),
+  percentBp: basisPointsSchema.min(1),
+  minTargetPaise: amountSchema,
+};
+
+export const createIncentiveRuleSchema = z.strictObject({ id: idSchema, ...ruleFields });
+export const updateIncentiveRuleSchema = buildUpdateSchema(ruleFields);
+
+export const calculateIncentivesSchema = z.strictObject({ month: monthSchema });
+
+export const updateIncentiveSchema = z.strictObject({
+  id: idSchema,
+  status: z.enum(['approved', 'paid']),
+  occurredAt: timeSchema.optional(),
+});

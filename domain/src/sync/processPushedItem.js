@@ -1,0 +1,56 @@
+import { formatFinalNumber } from '../business/documentNumbers.js';
+import { idSchema } from '../common/fieldSchemas.js';
+import { RuleError } from '../common/RuleError.js';
+import { storeNotification } from '../notifications/storeNotification.js';
+import { canDecideReviewItem, closeReviewItem } from '../review/closeReviewItem.js';
+import { RetryError } from '../review/decideReviewItem.js';
+import { openReviewItem } from '../review/openReviewItem.js';
+import { applyOutboxItem } from './applyOutboxItem.js';
+
+/** Returns the `applyOutboxItem` context of the server, whose results are final. */
+export function buildServerContext({ user, now, createId }) {
+  return { user, now, createId, formatDocumentNumber: formatFinalNumber, storeNotification };
+}
+
+/** "Edit and resend": a new item that creates the same record discards the one in review. */
+async function discardReplacedItems(repository, item, context) {
+  const recordId = idSchema.safeParse(item.payload?.id).data;
+  if (item.op !== 'create' || !recordId) return;
+
+  for (const reviewItem of await repository.listRecords('openReviewItemsByRecord', recordId)) {
+    const isSameOperation = reviewItem.entity === item.entity && reviewItem.op === item.op;
+    if (isSameOperation && canDecideReviewItem(context.user, reviewItem)) {
+      const decision = { status: 'discarded', reason: 'Edited and sent again' };
+      await closeReviewItem(repository, context, reviewItem, decision);
+    }
+  }
+}
+
+/** Records that `error`, a RuleError, refused `item`, and returns the item's outcome. */
+export async function rejectPushedItem(repository, item, error, context) {
+  const rejection = { code: error.code, reason: error.message, details: error.details };
+
+  if (error instanceof RetryError) {
+    repository.putRecord('reviewItem', { ...error.reviewItem, ...rejection });
+  } else if (item.entity !== 'reviewItem') {
+    await discardReplacedItems(repository, item, context);
+    await openReviewItem(repository, item, rejection, context);
+  }
+  return { status: 'rejected', ...rejection };
+}
+
+/**
+ * Applies an item that the server has not seen before, or stores it for review if a rule refuses
+ * it. Returns the outcome. Any error other than a RuleError is the caller's to handle.
+ */
+export async function processPushedItem(repository, item, context) {
+  let documentNumbers;
+  try {
+    documentNumbers = await applyOutboxItem(repository, item, context);
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    return rejectPushedItem(repository, item, error, context);
+  }
+  await discardReplacedItems(repository, item, context);
+  return { status: 'ok', ...documentNumbers };
+}
