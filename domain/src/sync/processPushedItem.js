@@ -27,7 +27,7 @@ async function discardReplacedItems(repository, item, context) {
 }
 
 /** Records that `error`, a RuleError, refused `item`, and returns the item's outcome. */
-export async function rejectPushedItem(repository, item, error, context) {
+async function rejectPushedItem(repository, item, error, context) {
   const rejection = { code: error.code, reason: error.message, details: error.details };
 
   if (error instanceof RetryError) {
@@ -41,9 +41,12 @@ export async function rejectPushedItem(repository, item, error, context) {
 
 /**
  * Applies an item that the server has not seen before, or stores it for review if a rule refuses
- * it. Returns the outcome. Any error other than a RuleError is the caller's to handle.
+ * it. Returns the outcome. Any error other than a RuleError is the caller's to handle. An item
+ * that carries a `refusal`, a RuleError, goes to review without being applied.
  */
 export async function processPushedItem(repository, item, context) {
+  if (item.refusal) return rejectPushedItem(repository, item, item.refusal, context);
+
   let documentNumbers;
   try {
     documentNumbers = await applyOutboxItem(repository, item, context);

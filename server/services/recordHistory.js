@@ -1,0 +1,109 @@
+import {
+  dateSchema,
+  idSchema,
+  monthSchema,
+  nameSchema,
+} from '@pheri/domain/common/fieldSchemas.js';
+import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
+import { parsePayload } from '@pheri/domain/common/parsePayload.js';
+import { RuleError } from '@pheri/domain/common/RuleError.js';
+import { joinKey, splitKey } from '@pheri/domain/sync/queries.js';
+import { z } from 'zod';
+import { readRecords } from '../repositories/readRecords.js';
+import { toColumnName } from '../repositories/tables.js';
+import { loadViewer, restrictToVisible } from './visibility.js';
+
+const DATE_FILTERS = { from: dateSchema, to: dateSchema };
+const ENTRY_FILTERS = {
+  ...DATE_FILTERS,
+  customerId: idSchema,
+  dayBookId: idSchema,
+  employeeId: idSchema,
+  routeId: idSchema,
+};
+
+/** The entities that can be listed, with the field that orders them and their filters. */
+const HISTORIES = {
+  sale: {
+    orderField: 'date',
+    filters: { ...ENTRY_FILTERS, search: nameSchema, isUnpaid: z.literal('true') },
+  },
+  collection: { orderField: 'date', filters: ENTRY_FILTERS },
+  creditNote: { orderField: 'date', filters: { ...ENTRY_FILTERS, saleId: idSchema } },
+  visit: { orderField: 'date', filters: ENTRY_FILTERS },
+  dayBook: {
+    orderField: 'date',
+    filters: { ...DATE_FILTERS, employeeId: idSchema, routeId: idSchema },
+  },
+  attendance: { orderField: 'date', filters: { ...DATE_FILTERS, userId: idSchema } },
+  reviewItem: { orderField: 'date', filters: DATE_FILTERS },
+  incentive: { orderField: 'month', filters: { month: monthSchema, userId: idSchema } },
+  stockMove: { orderField: 'at', filters: { productId: idSchema } },
+};
+
+export const HISTORY_ENTITIES = Object.keys(HISTORIES);
+
+// The order field and the version of the previous page's last record.
+const pageCursorSchema = z.string().regex(/^[\dT:.-]{7,23}Z?\|\d{1,15}$/);
+
+function applyFilter(query, name, value) {
+  switch (name) {
+    case 'from':
+      return query.where('date', '>=', value);
+    case 'to':
+      return query.where('date', '<=', value);
+    case 'isUnpaid':
+      return query.where('balance_paise', '>', 0);
+    case 'search':
+      return query.whereRaw('(LOCATE(?, invoice_no) OR LOCATE(?, customer_name))', [value, value]);
+    default:
+      return query.where(toColumnName(name), value);
+  }
+}
+
+function applyPageCursor(query, column, cursor) {
+  const [orderValue, version] = splitKey(cursor.replace('Z', ''));
+  query.where(column, '<=', orderValue);
+  query.whereRaw('(?? < ? OR version < ?)', [column, orderValue, Number(version)]);
+}
+
+async function readVisibleRecords({ database, getNow }, user, entity, refineQuery) {
+  return database.transaction(async (transaction) => {
+    const viewer = await loadViewer(transaction, user, toIndiaDate(getNow()));
+    return readRecords(transaction, user.businessId, entity, (query) =>
+      refineQuery(restrictToVisible(query, entity, viewer)),
+    );
+  });
+}
+
+/** Returns `{ records, cursor }`, newest first. `cursor` is null on the last page. */
+export async function listRecordHistory(dependencies, user, entity, queryParameters) {
+  const { orderField, filters } = HISTORIES[entity];
+  const schema = z.strictObject({ ...filters, cursor: pageCursorSchema }).partial();
+  const { cursor, ...filterValues } = parsePayload(schema, { ...queryParameters });
+  const pageSize = dependencies.limits.historyPageSize;
+
+  const rows = await readVisibleRecords(dependencies, user, entity, (query) => {
+    for (const [name, value] of Object.entries(filterValues)) applyFilter(query, name, value);
+    if (cursor) applyPageCursor(query, orderField, cursor);
+    query
+      .orderBy(orderField, 'desc')
+      .orderBy('version', 'desc')
+      .limit(pageSize + 1);
+  });
+
+  const records = rows.slice(0, pageSize);
+  const lastRecord = records.at(-1);
+  return {
+    records,
+    cursor: rows.length > pageSize ? joinKey(lastRecord[orderField], lastRecord.version) : null,
+  };
+}
+
+export async function getVisibleRecord(dependencies, user, entity, id) {
+  const [record] = await readVisibleRecords(dependencies, user, entity, (query) =>
+    query.where('id', id),
+  );
+  if (!record) throw new RuleError('NOT_FOUND', `${entity} ${id} does not exist`, { entity, id });
+  return record;
+}

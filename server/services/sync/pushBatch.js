@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
+import { processPushedItems } from '@pheri/domain/sync/processPushedItems.js';
+import { readOutcomes, writeOutcomes } from '../../repositories/pushOutcomes.js';
+import { runBusinessTransaction } from '../../repositories/runBusinessTransaction.js';
+import { writeMediaReferences } from '../media/mediaReferences.js';
+import { preloadBatch } from './preloadBatch.js';
+
+/** Applies `items` and stores their outcomes in one transaction. Returns a result for each. */
+export function pushBatch({ database, getNow }, { id: userId, businessId }, items) {
+  const scope = { businessId, today: toIndiaDate(getNow()) };
+
+  return runBusinessTransaction(database, scope, async (repository, transaction) => {
+    const storedOutcomes = await readOutcomes(
+      transaction,
+      businessId,
+      items.map((item) => item.clientId),
+    );
+    const newItems = items.filter((item) => !storedOutcomes.has(item.clientId));
+    await preloadBatch(repository, newItems);
+
+    const { results, newOutcomes } = await processPushedItems(repository, items, {
+      userId,
+      storedOutcomes,
+      now: getNow(),
+      createId: randomUUID,
+    });
+
+    const version = await repository.saveChanges();
+    await writeOutcomes(transaction, businessId, newOutcomes, version);
+    await writeMediaReferences(transaction, { userId, businessId }, newItems);
+    return results.map((result) => ({ version, ...result }));
+  });
+}

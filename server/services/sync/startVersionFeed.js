@@ -1,0 +1,82 @@
+import { WebSocketServer } from 'ws';
+import { authenticateToken } from '../auth/tokens.js';
+
+const FEED_PATH = '/sync/events';
+const POLL_INTERVAL_MS = 400;
+const PING_INTERVAL_MS = 50_000;
+const AUTHENTICATION_TIMEOUT_MS = 10_000;
+// The client then reconnects, which checks its token and `active` flag again.
+const CONNECTION_LIFETIME_MS = 15 * 60 * 1000;
+const MAX_MESSAGE_BYTES = 4096;
+const POLICY_VIOLATION_CODE = 1008;
+
+/**
+ * Serves a WebSocket that sends `{ version }` whenever the client's business changes. The client's
+ * first message is `{ accessToken }`. Versions are polled, since another process may have written
+ * them. Returns a function that stops the feed.
+ */
+export function startVersionFeed(httpServer, { config, database, logger }) {
+  const socketServer = new WebSocketServer({
+    server: httpServer,
+    path: FEED_PATH,
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
+  const subscriptions = new Map();
+  let runningPoll = null;
+
+  async function subscribeSocket(socket, message) {
+    const { user } = await authenticateToken({ config, database }, JSON.parse(message).accessToken);
+    if (socket.readyState === socket.OPEN)
+      subscriptions.set(socket, { businessId: user.businessId });
+  }
+
+  async function sendNewVersions() {
+    const businessIds = new Set([...subscriptions.values()].map(({ businessId }) => businessId));
+    const rows = await database('businesses')
+      .select('id', 'latest_version')
+      .whereIn('id', [...businessIds]);
+    const versionByBusinessId = new Map(rows.map((row) => [row.id, row.latest_version]));
+
+    for (const [socket, subscription] of subscriptions) {
+      const version = versionByBusinessId.get(subscription.businessId);
+      if (version === undefined || version === subscription.version) continue;
+      subscription.version = version;
+      socket.send(JSON.stringify({ version }));
+    }
+  }
+
+  function pollVersions() {
+    if (runningPoll || subscriptions.size === 0) return;
+    runningPoll = sendNewVersions()
+      .catch((error) => logger.warn({ error }, 'Version poll failed'))
+      .finally(() => {
+        runningPoll = null;
+      });
+  }
+
+  socketServer.on('connection', (socket) => {
+    let closeTimer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
+    // Keeps proxies from closing an idle connection.
+    const pingTimer = setInterval(() => socket.ping(), PING_INTERVAL_MS);
+
+    socket.once('message', (message) => {
+      clearTimeout(closeTimer);
+      closeTimer = setTimeout(() => socket.terminate(), CONNECTION_LIFETIME_MS);
+      subscribeSocket(socket, message).catch(() => socket.close(POLICY_VIOLATION_CODE));
+    });
+    socket.on('error', () => socket.terminate());
+    socket.on('close', () => {
+      clearTimeout(closeTimer);
+      clearInterval(pingTimer);
+      subscriptions.delete(socket);
+    });
+  });
+  const pollTimer = setInterval(pollVersions, POLL_INTERVAL_MS);
+
+  return async function stopVersionFeed() {
+    clearInterval(pollTimer);
+    for (const socket of socketServer.clients) socket.terminate();
+    socketServer.close();
+    await runningPoll;
+  };
+}
