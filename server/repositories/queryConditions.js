@@ -6,8 +6,9 @@ const matchFirst =
   (column) =>
   (query, [key]) =>
     query.where(column, key).limit(1);
-const matchLowerCase = (column) => (query, keys, scope) =>
-  query.whereIn(scope.connection.raw('LOWER(??)', [column]), keys);
+// A collation, since LOWER() and JavaScript's toLowerCase() disagree on some letters.
+const matchIgnoringCase = (column) => (query, keys, scope) =>
+  query.whereIn(scope.connection.raw('?? COLLATE utf8mb4_unicode_520_ci', [column]), keys);
 const matchPair =
   (...columns) =>
   (query, keys) =>
@@ -46,9 +47,9 @@ export const QUERY_CONDITIONS = {
   allIncentiveRules: matchAll,
   incentivesByMonth: matchColumn('month'),
 
-  categoriesByName: matchLowerCase('name'),
-  priceListsByName: matchLowerCase('name'),
-  productsBySku: matchLowerCase('sku'),
+  categoriesByName: matchIgnoringCase('name'),
+  priceListsByName: matchIgnoringCase('name'),
+  productsBySku: matchIgnoringCase('sku'),
   productsByCategory: matchColumn('category_id'),
   productsByPriceList: (query) => query.whereNot('list_prices', '[]'),
   schemesByProduct: matchColumn('product_id'),
@@ -58,7 +59,6 @@ export const QUERY_CONDITIONS = {
   routesByDefaultEmployee: matchColumn('default_employee_id'),
   customersByRoute: matchColumn('route_id'),
   customersByPriceList: matchColumn('price_list_id'),
-  dayBooksByRoute: matchColumn('route_id'),
   dayBooksByEmployeeDate: matchPair('employee_id', 'date'),
   currentDayBooksByEmployee: (query, keys, { today }) =>
     query.whereIn('employee_id', keys).whereRaw("(status <> 'closed' OR date >= ?)", [today]),
@@ -73,6 +73,8 @@ export const QUERY_CONDITIONS = {
   openReviewItemsByRecord: matchOpenReviewItems('record_id'),
   openReviewItemsByDayBook: matchOpenReviewItems('day_book_id'),
 
+  anyDayBookOfRoute: (query, [key]) =>
+    query.whereRaw('(route_id = ? OR LOCATE(?, delivery_route_ids))', [key, key]).limit(1),
   anySaleOfProduct: matchFirstWithProduct('sale_lines', 'sale_id'),
   anyCreditNoteOfProduct: matchFirstWithProduct('credit_note_lines', 'credit_note_id'),
   anyStockMoveOfProduct: (query, [key]) =>

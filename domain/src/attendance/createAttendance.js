@@ -1,4 +1,5 @@
-import { resolveEntryTime } from '../business/entryTime.js';
+import { getPlausibleTime } from '../business/entryTime.js';
+import { toIndiaDate } from '../common/indiaDate.js';
 import { sortBy } from '../common/lists.js';
 import { assertNewId, getBusiness, requireRecord } from '../common/records.js';
 import { RuleError } from '../common/RuleError.js';
@@ -49,7 +50,8 @@ function findNearestReference(position, business, customer) {
 export async function createAttendance(repository, { isMocked = false, ...payload }, context) {
   const userId = context.user.id;
   await assertNewId(repository, 'attendance', payload.id);
-  const { time, date } = await resolveEntryTime(repository, context, payload.at);
+  const time = getPlausibleTime(context, payload.at);
+  const date = toIndiaDate(time);
   await assertCheckOrder(repository, userId, date, payload.kind);
 
   const business = await getBusiness(repository, context);

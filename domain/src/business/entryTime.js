@@ -9,17 +9,23 @@ export function isDateLocked(business, date) {
 }
 
 /**
- * Returns the `{ time, date }` under which an event is booked. That is `phoneTime`, unless it is
- * missing, in the future or before `earliestDate`: then it is the time of receipt. An event that
- * would fall in a locked period is booked now.
+ * Returns `phoneTime`, or the time of receipt if `phoneTime` is missing, in the future or before
+ * `earliestDate`.
  */
-export async function resolveEntryTime(repository, context, phoneTime, earliestDate) {
+export function getPlausibleTime(context, phoneTime, earliestDate = EARLIEST_PLAUSIBLE_DATE) {
   const isPlausible =
     phoneTime !== undefined &&
     phoneTime <= context.receivedAt &&
-    toIndiaDate(phoneTime) >= (earliestDate ?? EARLIEST_PLAUSIBLE_DATE);
-  const reportedTime = isPlausible ? phoneTime : context.receivedAt;
+    toIndiaDate(phoneTime) >= earliestDate;
+  return isPlausible ? phoneTime : context.receivedAt;
+}
 
+/**
+ * Returns the `{ time, date }` under which an event is booked: that of `getPlausibleTime`, or now if
+ * that falls in a locked period.
+ */
+export async function resolveEntryTime(repository, context, phoneTime, earliestDate) {
+  const reportedTime = getPlausibleTime(context, phoneTime, earliestDate);
   const business = await getBusiness(repository, context);
   const time = isDateLocked(business, toIndiaDate(reportedTime)) ? context.now : reportedTime;
   return { time, date: toIndiaDate(time) };

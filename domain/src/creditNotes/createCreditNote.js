@@ -10,12 +10,21 @@ import { moveStock } from '../stock/moveStock.js';
 import { issueCreditNote } from './issueCreditNote.js';
 import { copyGoodsFields, priceReturn } from './priceReturn.js';
 
+/**
+ * A return that names a closed day book goes to that employee's day book of `date`, if there
+ * is one. Otherwise every past day book would add to what staff may write off.
+ */
+async function findReturnDayBook(repository, context, dayBookId, date) {
+  if (!dayBookId) return findDayBook(repository, context.user.id, date);
+  const namedDayBook = await requireOwnDayBook(repository, context, dayBookId);
+  if (namedDayBook.status !== 'closed') return namedDayBook;
+  return (await findDayBook(repository, namedDayBook.employeeId, date)) ?? namedDayBook;
+}
+
 async function acceptReturnedGoods(repository, context, payload, { sale, customer, credit }) {
   const { id, reason, createdAt, dayBookId } = payload;
   const { time, date } = await resolveEntryTime(repository, context, createdAt, sale?.date);
-  const dayBook = dayBookId
-    ? await requireOwnDayBook(repository, context, dayBookId)
-    : await findDayBook(repository, context.user.id, date);
+  const dayBook = await findReturnDayBook(repository, context, dayBookId, date);
   if (dayBook) startDayBook(repository, dayBook, time);
 
   const saleableLines = credit.lines.filter((line) => line.isSaleable);

@@ -51,8 +51,9 @@ async function retryItem(repository, context, reviewItem, { reason, dayBookId })
     user: await requireRecord(repository, 'user', reviewItem.createdBy),
     receivedAt: reviewItem.receivedAt,
     openDayBookId: reviewItem.wasDayBookOpen ? reviewItem.dayBookId : null,
-    approval: { user: context.user, reason, dayBookId },
   };
+  // Without a reason, the item's own overrideReason still applies.
+  if (reason) authorContext.approval = { user: context.user, reason, dayBookId };
 
   try {
     return await context.applyItem({ clientId, entity, op, payload }, authorContext);

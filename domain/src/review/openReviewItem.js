@@ -15,6 +15,8 @@ async function findItemDayBook(repository, context, dayBookId) {
 export async function openReviewItem(repository, item, rejection, context) {
   const summary = await summarizeItem(repository, item);
   const dayBook = await findItemDayBook(repository, context, summary.dayBookId);
+  // The existing record with the same id has already booked the money.
+  const receivedPaise = rejection.code === 'ALREADY_EXISTS' ? 0 : summary.receivedPaise;
 
   repository.putRecord('reviewItem', {
     ...summary,
@@ -24,6 +26,7 @@ export async function openReviewItem(repository, item, rejection, context) {
     op: item.op,
     payload: item.payload ?? null,
     status: 'open',
+    receivedPaise,
     dayBookId: dayBook?.id ?? null,
     wasDayBookOpen: dayBook !== undefined && dayBook.status !== 'closed',
     createdBy: context.user.id,
@@ -35,6 +38,6 @@ export async function openReviewItem(repository, item, rejection, context) {
   });
 
   // The cash has changed hands even though the entry is not in the books.
-  await addToExpectedCash(repository, dayBook?.id, summary.paymentMode, summary.receivedPaise);
+  await addToExpectedCash(repository, dayBook?.id, summary.paymentMode, receivedPaise);
   await storeNotification(repository, context, { type: 'reviewOpened', refId: item.clientId });
 }

@@ -22,6 +22,6 @@ export async function updateRoute(repository, payload) {
 
 export async function deleteRoute(repository, { id }) {
   await requireRecord(repository, 'route', id);
-  await assertUnreferenced(repository, ['customersByRoute', 'dayBooksByRoute'], 'route', id);
+  await assertUnreferenced(repository, ['customersByRoute', 'anyDayBookOfRoute'], 'route', id);
   repository.removeRecord('route', id);
 }

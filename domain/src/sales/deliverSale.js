@@ -1,5 +1,5 @@
 import { resolveEntryTime } from '../business/entryTime.js';
-import { requireRecord } from '../common/records.js';
+import { assertNewId, requireRecord } from '../common/records.js';
 import { issueCreditNote } from '../creditNotes/issueCreditNote.js';
 import { priceReturn } from '../creditNotes/priceReturn.js';
 import { findDayBook } from '../dayBooks/dayBookAccess.js';
@@ -58,6 +58,7 @@ export async function deliverSale(repository, { refusedLines = [], ...payload },
   });
   if (!refusal) return {};
 
+  await assertNewId(repository, 'creditNote', context.clientId);
   return issueCreditNote(repository, context, {
     // The item's clientId is known to both the phone and the server, so both use the same id.
     id: context.clientId,

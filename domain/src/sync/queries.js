@@ -55,7 +55,6 @@ export const QUERIES = {
   routesByDefaultEmployee: selectBy('route', 'defaultEmployeeId'),
   customersByRoute: selectBy('customer', 'routeId'),
   customersByPriceList: selectBy('customer', 'priceListId'),
-  dayBooksByRoute: selectBy('dayBook', 'routeId'),
   dayBooksByEmployeeDate: selectByPair('dayBook', 'employeeId', 'date'),
   currentDayBooksByEmployee: selectBy('dayBook', 'employeeId'),
   attendanceByUserDate: selectByPair('attendance', 'userId', 'date'),
@@ -69,6 +68,10 @@ export const QUERIES = {
   openReviewItemsByRecord: selectBy('reviewItem', 'recordId', isOpen),
   openReviewItemsByDayBook: selectBy('reviewItem', 'dayBookId', isOpen),
 
+  anyDayBookOfRoute: {
+    entity: 'dayBook',
+    getKeys: (dayBook) => [dayBook.routeId, ...dayBook.deliveryRouteIds],
+  },
   anySaleOfProduct: selectByChild('sale', 'lines', 'productId'),
   anyCreditNoteOfProduct: selectByChild('creditNote', 'lines', 'productId'),
   anyStockMoveOfProduct: selectBy('stockMove', 'productId', (move) => !move.isOpening),
