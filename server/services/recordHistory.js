@@ -10,6 +10,7 @@ import { RuleError } from '@pheri/domain/common/RuleError.js';
 import { joinKey, splitKey } from '@pheri/domain/sync/queries.js';
 import { z } from 'zod';
 import { readRecords } from '../repositories/readRecords.js';
+import { toSqlTime } from '../repositories/rowMapping.js';
 import { toColumnName } from '../repositories/tables.js';
 import { loadViewer, restrictToVisible } from './visibility.js';
 
@@ -43,8 +44,17 @@ const HISTORIES = {
 
 export const HISTORY_ENTITIES = Object.keys(HISTORIES);
 
-// The order field and the version of the previous page's last record.
-const pageCursorSchema = z.string().regex(/^[\dT:.-]{7,23}Z?\|\d{1,15}$/);
+const ORDER_VALUE_SCHEMAS = {
+  date: dateSchema,
+  month: monthSchema,
+  at: z.iso.datetime({ precision: 3 }).startsWith('20').transform(toSqlTime),
+};
+
+/** A page cursor holds the order field and the version of the previous page's last record. */
+function buildPageCursorSchema(orderField) {
+  const partsSchema = z.tuple([ORDER_VALUE_SCHEMAS[orderField], z.coerce.number().int()]);
+  return z.string().transform(splitKey).pipe(partsSchema);
+}
 
 function applyFilter(query, name, value) {
   switch (name) {
@@ -61,10 +71,9 @@ function applyFilter(query, name, value) {
   }
 }
 
-function applyPageCursor(query, column, cursor) {
-  const [orderValue, version] = splitKey(cursor.replace('Z', ''));
+function applyPageCursor(query, column, [orderValue, version]) {
   query.where(column, '<=', orderValue);
-  query.whereRaw('(?? < ? OR version < ?)', [column, orderValue, Number(version)]);
+  query.whereRaw('(?? < ? OR version < ?)', [column, orderValue, version]);
 }
 
 async function readVisibleRecords({ database, getNow }, user, entity, refineQuery) {
@@ -79,7 +88,9 @@ async function readVisibleRecords({ database, getNow }, user, entity, refineQuer
 /** Returns `{ records, cursor }`, newest first. `cursor` is null on the last page. */
 export async function listRecordHistory(dependencies, user, entity, queryParameters) {
   const { orderField, filters } = HISTORIES[entity];
-  const schema = z.strictObject({ ...filters, cursor: pageCursorSchema }).partial();
+  const schema = z
+    .strictObject({ ...filters, cursor: buildPageCursorSchema(orderField) })
+    .partial();
   const { cursor, ...filterValues } = parsePayload(schema, { ...queryParameters });
   const pageSize = dependencies.limits.historyPageSize;
 

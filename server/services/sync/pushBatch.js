@@ -17,7 +17,11 @@ export function pushBatch({ database, getNow }, { id: userId, businessId }, item
       items.map((item) => item.clientId),
     );
     const newItems = items.filter((item) => !storedOutcomes.has(item.clientId));
-    await preloadBatch(repository, newItems);
+    // An item that failed before is only stored for review, so what failed is not read again.
+    await preloadBatch(
+      repository,
+      newItems.filter((item) => !item.refusal),
+    );
 
     const { results, newOutcomes } = await processPushedItems(repository, items, {
       userId,
