@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { createItemFactory } from '@pheri/domain/testing/items.js';
 import supertest from 'supertest';
@@ -12,6 +13,13 @@ export function createTestClient(url, session, credentials) {
 
   async function pushItems(items) {
     return (await agent.post('/sync/push').send({ items }).expect(200)).body.results;
+  }
+
+  /** Pushes `item`, asserts that it was applied, and returns its payload. */
+  async function applyItem(item) {
+    const [result] = await pushItems([item]);
+    assert.equal(result.status, 'ok', result.reason);
+    return item.payload;
   }
 
   async function pullPage(since) {
@@ -39,8 +47,11 @@ export function createTestClient(url, session, credentials) {
     agent,
     pushItems,
     pushItem: async (item) => (await pushItems([item]))[0],
+    applyItem,
     pullPage,
     pullAll,
+    /** Returns the records of `entity` in a first pull. */
+    listRecords: async (entity) => (await pullAll()).changes[entity] ?? [],
     getRecord: async (entity, id) =>
       (await agent.get(`/records/${entity}/${id}`).expect(200)).body.record,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildBusiness } from '../business/buildBusiness.js';
-import { toIndiaDate } from '../common/indiaDate.js';
+import { addDays, toIndiaDate, toUtcTime } from '../common/indiaDate.js';
 import { applyOutboxItem } from '../sync/applyOutboxItem.js';
 import { createMemoryRepository } from '../sync/createMemoryRepository.js';
 import { buildServerContext, processPushedItem } from '../sync/processPushedItem.js';
@@ -54,6 +54,15 @@ export async function createTestBusiness() {
     pushItem: (user, item) => processPushedItem(repository, item, buildContext(user)),
     /** Returns a record; by default the set-up record of `entity`. */
     getRecord: (entity, id = items.ids[entity] ?? businessId) => repository.getRecord(entity, id),
+    /** Returns the notifications of `type`, for all users. */
+    listNotifications: (type) =>
+      repository
+        .listAllRecords('notification')
+        .filter((notification) => notification.type === type),
+    /** Sets the clock to `clockTime` in India, `dayCount` days after the start date. */
+    setClock(dayCount, clockTime = '11:30') {
+      clock.now = toUtcTime(addDays(toIndiaDate(START_TIME), dayCount), clockTime);
+    },
     /** Updates the set-up record of `entity` as the admin. */
     updateRecord: (entity, fields) =>
       applyItem(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toIndiaDate } from '../common/indiaDate.js';
+import { getMonth, toIndiaDate } from '../common/indiaDate.js';
 
 export function buildItem(entity, op, payload) {
   return { clientId: randomUUID(), entity, op, payload };
@@ -9,6 +9,23 @@ export function buildItem(entity, op, payload) {
 export function buildCreateItem(entity, fields) {
   return buildItem(entity, 'create', { id: randomUUID(), ...fields });
 }
+
+function buildUpdateItem(entity, { id }, fields) {
+  return buildItem(entity, 'update', { id, ...fields });
+}
+
+const STATUS_CHANGE_BUILDERS = {
+  buildDelivery: (sale, fields) =>
+    buildUpdateItem('sale', sale, { status: 'delivered', ...fields }),
+  buildCancellation: (sale, fields) =>
+    buildUpdateItem('sale', sale, { status: 'cancelled', reason: 'Wrong shop', ...fields }),
+  buildReversal: (collection, fields) =>
+    buildUpdateItem('collection', collection, { status: 'reversed', reason: 'Bounced', ...fields }),
+  buildAcceptance: ({ clientId: id }, fields) =>
+    buildUpdateItem('reviewItem', { id }, { status: 'accepted', ...fields }),
+  buildDiscard: ({ clientId: id }, fields) =>
+    buildUpdateItem('reviewItem', { id }, { status: 'discarded', reason: 'Mistake', ...fields }),
+};
 
 /** Returns builders of valid items around one route, customer, product and day book (`ids`). */
 export function createItemFactory(getNow = () => new Date().toISOString()) {
@@ -64,6 +81,67 @@ export function createItemFactory(getNow = () => new Date().toISOString()) {
   const buildCollection = (fields) =>
     buildCreateItem('collection', { ...getEntryFields(), mode: 'cash', ...fields });
 
+  /** A return of `qty` pieces from the first line of `sale`. */
+  const buildReturn = (sale, { qty = 1, isSaleable = true, ...fields } = {}) =>
+    buildCreateItem('creditNote', {
+      saleId: sale.id,
+      createdAt: getNow(),
+      reason: 'Not selling',
+      lines: [{ lineIndex: 0, qty, isSaleable }],
+      ...fields,
+    });
+
+  /** A credit of ₹50 for one expired piece. */
+  const buildUninvoicedReturn = (fields) =>
+    buildCreateItem('creditNote', {
+      customerId: ids.customer,
+      createdAt: getNow(),
+      reason: 'Expired',
+      lines: [buildLine({ isSaleable: false })],
+      ...fields,
+    });
+
+  const buildVisit = (fields) =>
+    buildCreateItem('visit', { ...getEntryFields(), reason: 'shop_closed', ...fields });
+
+  const buildAttendance = (fields) =>
+    buildCreateItem('attendance', {
+      kind: 'in',
+      at: getNow(),
+      lat: 18.52,
+      lng: 73.85,
+      accuracyM: 10,
+      ...fields,
+    });
+
+  const buildStockMove = (fields) =>
+    buildCreateItem('stockMove', { productId: ids.product, reason: 'receive', ...fields });
+
+  /** A scheme from 10 pieces, for today only. `fields` gives its `freeQty` or `discountBp`. */
+  const buildScheme = (fields) =>
+    buildCreateItem('scheme', {
+      productId: ids.product,
+      startDate: toIndiaDate(getNow()),
+      endDate: toIndiaDate(getNow()),
+      minQty: 10,
+      ...fields,
+    });
+
+  /** 2% of sales, with no target. */
+  const buildIncentiveRule = (fields) =>
+    buildCreateItem('incentiveRule', {
+      basis: 'sales',
+      percentBp: 200,
+      minTargetPaise: 0,
+      ...fields,
+    });
+
+  const buildIncentiveCalculation = () =>
+    buildItem('incentive', 'create', { month: getMonth(toIndiaDate(getNow())) });
+
+  const buildClosing = (fields) =>
+    buildItem('dayBook', 'update', { id: ids.dayBook, status: 'closed', ...fields });
+
   const listSetupItems = (employeeId) => [
     buildCreateItem('route', { id: ids.route, name: 'Station Road' }),
     buildCustomer({ id: ids.customer }),
@@ -79,6 +157,16 @@ export function createItemFactory(getNow = () => new Date().toISOString()) {
     buildLine,
     buildSale,
     buildCollection,
+    buildReturn,
+    buildUninvoicedReturn,
+    buildVisit,
+    buildAttendance,
+    buildStockMove,
+    buildScheme,
+    buildIncentiveRule,
+    buildIncentiveCalculation,
+    buildClosing,
+    ...STATUS_CHANGE_BUILDERS,
     listSetupItems,
   };
 }
