@@ -68,6 +68,8 @@ const TABLES = {
     payment_reference VARCHAR(200),
     paid_paise BIGINT NOT NULL,
     credited_paise BIGINT NOT NULL,
+    advance_paise BIGINT NOT NULL DEFAULT 0
+      COMMENT 'Paid from an opening advance or the kept payment of a cancelled sale',
     balance_paise BIGINT NOT NULL,
     note TEXT,
     signature_key ${ID},

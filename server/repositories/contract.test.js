@@ -30,6 +30,15 @@ async function addOpenRecords() {
   await staff.pushItem(items.buildSale({ qty: 999_999 }));
 }
 
+/** Adds credit of both kinds on an opening debt, and a sale paid from an opening advance. */
+async function addOpeningBalancePayments() {
+  const debtor = await admin.applyItem(items.buildCustomer({ openingBalancePaise: 9000 }));
+  await admin.applyItem(items.buildCollection({ customerId: debtor.id, amountPaise: 700 }));
+  await admin.applyItem(items.buildUninvoicedReturn({ customerId: debtor.id }));
+  const creditor = await admin.applyItem(items.buildCustomer({ openingBalancePaise: -900 }));
+  await admin.applyItem(items.buildSale({ customerId: creditor.id }));
+}
+
 before(async () => {
   // A second business, whose rows must appear in no result.
   await createApiBusiness(server.url, () => NOW);
@@ -37,6 +46,7 @@ before(async () => {
     await admin.applyItem(await prepareItem(business, admin));
   }
   await addOpenRecords();
+  await addOpeningBalancePayments();
   // JavaScript and MySQL convert these letters to lower case differently.
   await admin.applyItem(items.buildProduct({ sku: 'İ-ΟΔΟΣ' }));
 });

@@ -14,7 +14,7 @@ const matchPair =
   (query, keys) =>
     query.whereIn(columns, keys.map(splitKey));
 
-const matchOpenByCustomer = (amountColumn) => (query, keys) =>
+const matchPositiveByCustomer = (amountColumn) => (query, keys) =>
   query.whereIn('customer_id', keys).where(amountColumn, '>', 0);
 
 const matchOpenReviewItems = (column) => (query, keys) =>
@@ -28,6 +28,11 @@ function selectParentIds({ connection, businessId }, childTable, parentColumn) {
 
 const matchAllocatedTo = (childTable, parentColumn) => (query, keys, scope) =>
   query.whereIn('id', selectParentIds(scope, childTable, parentColumn).whereIn('sale_id', keys));
+
+const matchAllocatedToOpening = (childTable, parentColumn) => (query, keys, scope) =>
+  query
+    .whereIn('customer_id', keys)
+    .whereIn('id', selectParentIds(scope, childTable, parentColumn).whereNull('sale_id'));
 
 const matchFirstWithProduct =
   (childTable, parentColumn) =>
@@ -64,11 +69,17 @@ export const QUERY_CONDITIONS = {
     query.whereIn('employee_id', keys).whereRaw("(status <> 'closed' OR date >= ?)", [today]),
   attendanceByUserDate: matchPair('user_id', 'date'),
 
-  openSalesByCustomer: matchOpenByCustomer('balance_paise'),
-  openCollectionsByCustomer: matchOpenByCustomer('unallocated_paise'),
-  openCreditNotesByCustomer: matchOpenByCustomer('unallocated_paise'),
+  openSalesByCustomer: matchPositiveByCustomer('balance_paise'),
+  openCollectionsByCustomer: matchPositiveByCustomer('unallocated_paise'),
+  openCreditNotesByCustomer: matchPositiveByCustomer('unallocated_paise'),
   collectionsBySale: matchAllocatedTo('collection_allocations', 'collection_id'),
   creditNotesBySale: matchAllocatedTo('credit_note_allocations', 'credit_note_id'),
+  openingCollectionsByCustomer: matchAllocatedToOpening('collection_allocations', 'collection_id'),
+  openingCreditNotesByCustomer: matchAllocatedToOpening(
+    'credit_note_allocations',
+    'credit_note_id',
+  ),
+  advancePaidSalesByCustomer: matchPositiveByCustomer('advance_paise'),
 
   openReviewItemsByRecord: matchOpenReviewItems('record_id'),
   openReviewItemsByDayBook: matchOpenReviewItems('day_book_id'),

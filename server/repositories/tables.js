@@ -79,7 +79,7 @@ export const TABLES = {
     `${DOCUMENT_FIELDS} invoiceNo type status paymentMode paymentReference paidPaise creditedPaise
      balancePaise note signatureKey orderSignatureKey receiptPhotoKey deliveredAt:time deliveredBy
      cancelledAt:time cancelledDate cancelledBy cancelReason refundedPaise refundDayBookId
-     refundEmployeeId`,
+     refundEmployeeId advancePaise`,
     [
       defineChild(
         'lines',

@@ -4,8 +4,18 @@ import { allocateCredit, listDebts } from './allocateCredit.js';
 
 // A credit is a collection or a credit note. Both have `allocations` and `unallocatedPaise`.
 const CREDIT_KINDS = [
-  { entity: 'collection', openQuery: 'openCollectionsByCustomer', saleQuery: 'collectionsBySale' },
-  { entity: 'creditNote', openQuery: 'openCreditNotesByCustomer', saleQuery: 'creditNotesBySale' },
+  {
+    entity: 'collection',
+    openQuery: 'openCollectionsByCustomer',
+    saleQuery: 'collectionsBySale',
+    openingQuery: 'openingCollectionsByCustomer',
+  },
+  {
+    entity: 'creditNote',
+    openQuery: 'openCreditNotesByCustomer',
+    saleQuery: 'creditNotesBySale',
+    openingQuery: 'openingCreditNotesByCustomer',
+  },
 ];
 
 const sumAllocations = (allocations) => sumBy(allocations, (allocation) => allocation.amountPaise);
@@ -32,6 +42,16 @@ async function payDebts(repository, creditPaise, debts) {
   return result;
 }
 
+/** Applies an advance that has no credit record, so each sale records it as `advancePaise`. */
+async function payDebtsFromAdvance(repository, advancePaise, debts) {
+  const { allocations, remainingDebts } = await payDebts(repository, advancePaise, debts);
+  for (const { saleId, amountPaise } of allocations) {
+    const sale = await requireRecord(repository, 'sale', saleId);
+    repository.putRecord('sale', { ...sale, advancePaise: sale.advancePaise + amountPaise });
+  }
+  return remainingDebts;
+}
+
 /** Allocates unallocated credit to the oldest debts, until the customer has only one of the two. */
 export async function settleCustomer(repository, customer) {
   const openSales = await repository.listRecords('openSalesByCustomer', customer.id);
@@ -46,7 +66,7 @@ export async function settleCustomer(repository, customer) {
     sumBy(openCredits, ({ record }) => record.unallocatedPaise);
 
   let debts = listDebts(residualPaise, openSales);
-  if (residualPaise < 0) debts = (await payDebts(repository, -residualPaise, debts)).remainingDebts;
+  if (residualPaise < 0) debts = await payDebtsFromAdvance(repository, -residualPaise, debts);
 
   for (const { entity, record } of openCredits) {
     if (debts.length === 0) return;
@@ -72,14 +92,35 @@ export async function changeBalance(repository, customerId, deltaPaise) {
   await settleCustomer(repository, customer);
 }
 
+function releaseCredit(repository, entity, record, saleId) {
+  const allocations = record.allocations.filter((allocation) => allocation.saleId !== saleId);
+  const releasedPaise = sumAllocations(record.allocations) - sumAllocations(allocations);
+  const unallocatedPaise = record.unallocatedPaise + releasedPaise;
+  repository.putRecord(entity, { ...record, allocations, unallocatedPaise });
+}
+
 /** Makes all credit that was allocated to `saleId` unallocated again. */
 export async function releaseAllocations(repository, saleId) {
   for (const { entity, saleQuery } of CREDIT_KINDS) {
     for (const record of await repository.listRecords(saleQuery, saleId)) {
-      const allocations = record.allocations.filter((allocation) => allocation.saleId !== saleId);
-      const releasedPaise = sumAllocations(record.allocations) - sumAllocations(allocations);
-      const unallocatedPaise = record.unallocatedPaise + releasedPaise;
-      repository.putRecord(entity, { ...record, allocations, unallocatedPaise });
+      releaseCredit(repository, entity, record, saleId);
     }
+  }
+}
+
+/** Makes all credit that was allocated to a customer's opening balance unallocated again. */
+export async function releaseOpeningAllocations(repository, customerId) {
+  for (const { entity, openingQuery } of CREDIT_KINDS) {
+    for (const record of await repository.listRecords(openingQuery, customerId)) {
+      releaseCredit(repository, entity, record, null);
+    }
+  }
+}
+
+/** Makes the `advancePaise` of each of a customer's sales due again. */
+export async function releaseAdvances(repository, customerId) {
+  for (const sale of await repository.listRecords('advancePaidSalesByCustomer', customerId)) {
+    const balancePaise = sale.balancePaise + sale.advancePaise;
+    repository.putRecord('sale', { ...sale, balancePaise, advancePaise: 0 });
   }
 }

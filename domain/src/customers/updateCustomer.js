@@ -1,4 +1,8 @@
-import { changeBalance } from '../balances/changeBalance.js';
+import {
+  changeBalance,
+  releaseAdvances,
+  releaseOpeningAllocations,
+} from '../balances/changeBalance.js';
 import { requireRecord } from '../common/records.js';
 import { RuleError } from '../common/RuleError.js';
 import { addHistoryEntry } from '../pricing/priceHistory.js';
@@ -31,6 +35,15 @@ async function recordRouteMove(repository, routeId, customerId) {
   });
 }
 
+/** Undoes the payments that relied on the previous opening balance, then settles the customer anew. */
+async function applyOpeningBalanceChange(repository, previous, customer) {
+  const deltaPaise = customer.openingBalancePaise - previous.openingBalancePaise;
+  if (deltaPaise === 0) return;
+  if (deltaPaise < 0) await releaseOpeningAllocations(repository, customer.id);
+  else if (previous.openingBalancePaise < 0) await releaseAdvances(repository, customer.id);
+  await changeBalance(repository, customer.id, deltaPaise);
+}
+
 export async function updateCustomer(repository, payload, context) {
   const previous = await requireCustomerOnRoute(repository, context, payload.id);
   const customer = { ...previous, ...payload };
@@ -48,6 +61,5 @@ export async function updateCustomer(repository, payload, context) {
     await recordRouteMove(repository, previous.routeId, customer.id);
     await recordRouteMove(repository, customer.routeId, customer.id);
   }
-  const openingDeltaPaise = customer.openingBalancePaise - previous.openingBalancePaise;
-  if (openingDeltaPaise !== 0) await changeBalance(repository, customer.id, openingDeltaPaise);
+  await applyOpeningBalanceChange(repository, previous, customer);
 }

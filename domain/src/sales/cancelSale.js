@@ -71,6 +71,7 @@ export async function cancelSale(repository, payload, context) {
     ...previous,
     ...buildRefundFields(context, dayBook, payload.keepPaymentAsAdvance ? 0 : previous.paidPaise),
     status: 'cancelled',
+    advancePaise: 0,
     balancePaise: 0,
     cancelledAt: time,
     cancelledDate: date,

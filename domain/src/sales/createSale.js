@@ -62,6 +62,7 @@ function buildSale({ payload, entryFields, lines, business, customer }) {
     paymentMode: payload.paymentMode,
     paymentReference: payload.paymentReference ?? null,
     paidPaise: payload.paidPaise,
+    advancePaise: 0,
     balancePaise: totals.totalPaise - payload.paidPaise,
     note: payload.note ?? null,
     signatureKey: payload.signatureKey ?? null,

@@ -30,6 +30,7 @@ function selectByChild(entity, listField, childField) {
 }
 
 const isUnallocated = (credit) => credit.unallocatedPaise > 0;
+const paysOpeningBalance = (credit) => credit.allocations.some(({ saleId }) => saleId === null);
 const isOpen = (reviewItem) => reviewItem.status === 'open';
 
 /**
@@ -64,6 +65,9 @@ export const QUERIES = {
   openCreditNotesByCustomer: selectBy('creditNote', 'customerId', isUnallocated),
   collectionsBySale: selectByChild('collection', 'allocations', 'saleId'),
   creditNotesBySale: selectByChild('creditNote', 'allocations', 'saleId'),
+  openingCollectionsByCustomer: selectBy('collection', 'customerId', paysOpeningBalance),
+  openingCreditNotesByCustomer: selectBy('creditNote', 'customerId', paysOpeningBalance),
+  advancePaidSalesByCustomer: selectBy('sale', 'customerId', (sale) => sale.advancePaise > 0),
 
   openReviewItemsByRecord: selectBy('reviewItem', 'recordId', isOpen),
   openReviewItemsByDayBook: selectBy('reviewItem', 'dayBookId', isOpen),
