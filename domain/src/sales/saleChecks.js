@@ -21,7 +21,11 @@ export function assertValidTotals({ subtotalPaise, discountPaise, totalPaise, pa
 
 export function checkProductSaleable(context, product, customer, isCase) {
   checkActive(context, 'product', product);
-  if (getUnitPricePaise(product, customer.priceListId, isCase) !== null) return;
+  // A piece price is enough for a case line, whose case size may have been removed since the sale.
+  const pricePaise =
+    getUnitPricePaise(product, customer.priceListId, isCase) ??
+    getUnitPricePaise(product, customer.priceListId, false);
+  if (pricePaise !== null) return;
   const details = { cause: 'noPrice', productId: product.id, productName: product.name };
   const error = new RuleError('PRICE_NOT_ALLOWED', `product ${product.id} has no price`, details);
   refuseUnlessOverridden(context, error);
