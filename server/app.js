@@ -7,6 +7,7 @@ import { createErrorHandler, handleUnknownRoute } from './middleware/errorHandle
 import { createRequestLogger } from './middleware/createRequestLogger.js';
 import { createAccountRouter } from './routes/account.js';
 import { createAuthRouter } from './routes/auth.js';
+import { createExportsRouter } from './routes/exports.js';
 import { createHealthRouter } from './routes/health.js';
 import { createMediaRouter } from './routes/media.js';
 import { createRecordsRouter } from './routes/records.js';
@@ -41,6 +42,7 @@ export function createApp({ config, database, logger, limits, getNow = getSystem
   app.use(createUsersRouter(dependencies));
   app.use(createMediaRouter(dependencies));
   app.use(createRecordsRouter(dependencies));
+  app.use(createExportsRouter(dependencies));
 
   app.use(handleUnknownRoute, createErrorHandler(logger));
   return app;
