@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { createFakePush } from './fakePush.js';
 
@@ -10,11 +11,14 @@ import { createFakePush } from './fakePush.js';
 const API_PORT = process.env.EXPO_PUBLIC_DEV_API_PORT ?? 4000;
 
 const fakePush = createFakePush();
-globalThis.fakePush = fakePush;
+const navigationRef = createRef();
+
+// For the debugger's console and the screenshot script.
+Object.assign(globalThis, { fakePush, navigationRef });
 
 function registerApp(services) {
   const App = require('../mobile/App.js').default;
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => <App services={services} navigationRef={navigationRef} />);
 }
 
 function startOnPhone() {

@@ -16,6 +16,7 @@ import { upload } from './upload.js';
 export function createBrowserServices({ apiUrl }) {
   return {
     apiUrl,
+    getNow: () => new Date().toISOString(),
     createId: () => crypto.randomUUID(),
     getLanguageCode: () => new Intl.Locale(navigator.language).language,
     createWebSocket: (url) => new WebSocket(url),

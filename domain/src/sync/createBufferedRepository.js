@@ -1,6 +1,16 @@
 import { createMemoryRepository, getNestedMap } from './createMemoryRepository.js';
 import { QUERIES } from './queries.js';
 
+/** Writes `changes` (entity → id → record, or undefined for a removal) to `repository`. */
+export function applyChanges(repository, changes) {
+  for (const [entity, recordsById] of changes) {
+    for (const [id, record] of recordsById) {
+      if (record) repository.putRecord(entity, record);
+      else repository.removeRecord(entity, id);
+    }
+  }
+}
+
 /** Returns a repository that reads through to `source` and holds its writes until `commitChanges`. */
 export function createBufferedRepository(source) {
   // entity → id → the new record, or undefined for a removal.
@@ -38,12 +48,7 @@ export function createBufferedRepository(source) {
 
     /** Applies the buffered writes to `source` and empties the buffer. */
     commitChanges() {
-      for (const [entity, recordsById] of changes) {
-        for (const [id, record] of recordsById) {
-          if (record) source.putRecord(entity, record);
-          else source.removeRecord(entity, id);
-        }
-      }
+      applyChanges(source, changes);
       changes = new Map();
       written = createMemoryRepository();
     },

@@ -21,6 +21,7 @@ export function createDeviceServices({ apiUrl }) {
   clearTemporaryFiles();
   return {
     apiUrl,
+    getNow: () => new Date().toISOString(),
     createId: () => randomUUID(),
     getLanguageCode: () => getLocales()[0].languageCode,
     createWebSocket: (url) => new WebSocket(url),
