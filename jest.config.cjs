@@ -29,12 +29,20 @@ function createProject(displayName, platform, testDirectory) {
   };
 }
 
+function createAcceptanceProject(platform) {
+  return {
+    ...createProject(platform, platform, 'tests/acceptance'),
+    globalSetup: '<rootDir>/tests/jest/startApi.cjs',
+    globalTeardown: '<rootDir>/tests/jest/stopApi.cjs',
+  };
+}
+
 module.exports = {
   // With a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 120_000,
   projects: [
     createProject('phone', 'android', 'mobile'),
-    createProject('android', 'android', 'tests/acceptance'),
-    createProject('ios', 'ios', 'tests/acceptance'),
+    createAcceptanceProject('android'),
+    createAcceptanceProject('ios'),
   ],
 };

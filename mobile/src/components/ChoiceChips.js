@@ -1,0 +1,96 @@
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme.js';
+import { AppText } from './AppText.js';
+
+function getChipColors(colors, isSelected, isOnBrand) {
+  if (isOnBrand) {
+    return isSelected
+      ? { tone: 'brandShade', backgroundColor: colors.onBrand, borderColor: colors.onBrand }
+      : { tone: 'onBrand', borderColor: colors.onBrand };
+  }
+  return isSelected
+    ? { tone: 'onBrand', backgroundColor: colors.brandFill, borderColor: colors.brandFill }
+    : { tone: 'text', borderColor: colors.divider };
+}
+
+function ChoiceChip({ label, isSelected, isOnBrand, onPress }) {
+  const { colors } = useTheme();
+  const { tone, ...colorStyle } = getChipColors(colors, isSelected, isOnBrand);
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <View style={[styles.chip, colorStyle]}>
+        <AppText variant="label" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
+
+/**
+ * Chooses one of `options`, each `{ value, label }`. The chips scroll sideways to the edges of the
+ * screen, or with `wraps` continue on further lines. `isOnBrand` is for a tab's header.
+ */
+export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
+  const chips = options.map((option) => (
+    <ChoiceChip
+      key={String(option.value)}
+      label={option.label}
+      isSelected={option.value === value}
+      isOnBrand={isOnBrand}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+
+  if (wraps)
+    return (
+      <View role="radiogroup" style={styles.wrapping}>
+        {chips}
+      </View>
+    );
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  chip: {
+    minHeight: 36,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  wrapping: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.small,
+    marginVertical: -SPACING.tiny,
+  },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -SPACING.gutter,
+    marginVertical: -SPACING.tiny,
+  },
+  scrollContent: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+});

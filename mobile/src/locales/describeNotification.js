@@ -1,0 +1,7 @@
+/** Returns a notification's `{ title, body }`. A type that this build lacks keeps the server's text. */
+export function describeNotification(t, { type, params, title, body }) {
+  return {
+    title: t(`notificationTypes.${type}.title`, { defaultValue: title }),
+    body: t(`notificationTypes.${type}.body`, { defaultValue: body, replace: params }),
+  };
+}
