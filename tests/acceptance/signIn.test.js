@@ -57,3 +57,28 @@ test('the outbox of a deactivated user is sent after reactivation and sign-in', 
 
   expect(await admin.getRecord('sale', sale.payload.id)).toMatchObject({ invoiceNo: 'INV-00001' });
 });
+
+test('the raw storage holds no customer name, amount or token', async () => {
+  const { staff, items } = await createBusiness();
+  const app = await launchSignedIn(staff);
+  await app.setOnline(false);
+  const { api, store } = app.getClient();
+  await store.saveItems([
+    items.buildSale(),
+    items.buildCustomer({ creditLimitPaise: 987_654_321 }),
+  ]);
+
+  const rawText = [...app.phone.disk.storage]
+    .map(([key, value]) => `${key} ${value} ${Buffer.from(value, 'base64')}`)
+    .join();
+
+  expect(rawText).toContain('/outbox/');
+  const secrets = [
+    'Ganesh Kirana',
+    '987654321',
+    'unitPricePaise',
+    api.getAccessToken(),
+    api.getRefreshToken(),
+  ];
+  expect(secrets.filter((secret) => rawText.includes(secret))).toEqual([]);
+});
