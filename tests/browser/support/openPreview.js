@@ -2,6 +2,7 @@ import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 
 // The first request makes Metro build the bundle.
 const BUNDLE_TIMEOUT_MS = 300_000;
+const UNCOVERED_TIMEOUT_MS = 2000;
 
 /**
  * Opens the preview at `url` in a new browser profile, and returns the page. `contextOptions` are
@@ -33,4 +34,21 @@ export function openScreen(page, name, params) {
     (route) => globalThis.navigationRef.current.navigate(...route),
     [name, params],
   );
+}
+
+/** Presses the topmost visible element with this text or accessibility label. */
+export function pressControl(page, name) {
+  const matches = page.getByText(name, { exact: true }).or(page.getByLabel(name, { exact: true }));
+  return matches.filter({ visible: true }).last().click();
+}
+
+/** Closes every screen, sheet and dialog. */
+export async function returnToHome(page) {
+  await page.evaluate(() =>
+    globalThis.navigationRef.current?.resetRoot({ routes: [{ name: 'Tabs' }] }),
+  );
+  // An open dialog outlives the screens, and an edited form opens one.
+  const tabBar = page.getByRole('tablist');
+  await tabBar.click({ trial: true, timeout: UNCOVERED_TIMEOUT_MS }).catch(() => page.reload());
+  await tabBar.waitFor();
 }
