@@ -2,6 +2,9 @@ import { addToExpectedCash } from '../dayBooks/dayBookCash.js';
 import { storeNotification } from '../notifications/storeNotification.js';
 import { canManage } from '../users/roles.js';
 
+/** The `decisionReason` of a review item that a newer item for the same record replaced. */
+export const RESENT_REASON = 'Edited and sent again';
+
 export function canDecideReviewItem(user, reviewItem) {
   return canManage(user) || reviewItem.createdBy === user.id;
 }

@@ -2,7 +2,7 @@ import { formatFinalNumber } from '../business/documentNumbers.js';
 import { idSchema } from '../common/fieldSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { storeNotification } from '../notifications/storeNotification.js';
-import { canDecideReviewItem, closeReviewItem } from '../review/closeReviewItem.js';
+import { canDecideReviewItem, closeReviewItem, RESENT_REASON } from '../review/closeReviewItem.js';
 import { RetryError } from '../review/decideReviewItem.js';
 import { openReviewItem } from '../review/openReviewItem.js';
 import { applyOutboxItem } from './applyOutboxItem.js';
@@ -20,7 +20,7 @@ async function discardReplacedItems(repository, item, context) {
   for (const reviewItem of await repository.listRecords('openReviewItemsByRecord', recordId)) {
     const isSameOperation = reviewItem.entity === item.entity && reviewItem.op === item.op;
     if (isSameOperation && canDecideReviewItem(context.user, reviewItem)) {
-      const decision = { status: 'discarded', reason: 'Edited and sent again' };
+      const decision = { status: 'discarded', reason: RESENT_REASON };
       await closeReviewItem(repository, context, reviewItem, decision);
     }
   }
