@@ -38,5 +38,5 @@ export async function startTestServer({
     await rm(config.mediaDirectory, { recursive: true });
   }
 
-  return { url: `http://127.0.0.1:${port}`, config, database, stopTestServer };
+  return { dependencies, url: `http://127.0.0.1:${port}`, config, database, stopTestServer };
 }

@@ -142,6 +142,19 @@ export function createItemFactory(getNow = () => new Date().toISOString()) {
   const buildClosing = (fields) =>
     buildItem('dayBook', 'update', { id: ids.dayBook, status: 'closed', ...fields });
 
+  /** One of each kind of entry, and last a sale that is rejected. */
+  function listWorkdayItems() {
+    const sale = buildSale({ qty: 3 });
+    return [
+      buildAttendance(),
+      sale,
+      buildCollection({ amountPaise: 1000 }),
+      buildReturn(sale.payload),
+      buildVisit(),
+      buildSale({ qty: 99 }),
+    ];
+  }
+
   const listSetupItems = (employeeId) => [
     buildCreateItem('route', { id: ids.route, name: 'Station Road' }),
     buildCustomer({ id: ids.customer }),
@@ -167,6 +180,7 @@ export function createItemFactory(getNow = () => new Date().toISOString()) {
     buildIncentiveCalculation,
     buildClosing,
     ...STATUS_CHANGE_BUILDERS,
+    listWorkdayItems,
     listSetupItems,
   };
 }
