@@ -27,13 +27,15 @@ function GroupedRow({ isFirst, isLast, children }) {
 /**
  * The virtualised list that is the body of a screen; pulling it down syncs. `renderRow(record,
  * index)` returns a ListRow, and the rows share one card. With `isGrouped={false}` each row is its
- * own card. Rows are recycled, so keep no state in them. `header` and `footer` scroll with the rows.
+ * own card, as is the row at `detachedIndex`. Rows are recycled, so keep no state in them. `header`
+ * and `footer` scroll with the rows.
  */
 export function RecordList({
   records,
   renderRow,
   getKey = getRecordId,
   isGrouped = true,
+  detachedIndex,
   header,
   footer,
   empty,
@@ -47,13 +49,23 @@ export function RecordList({
     ({ item, index }) => {
       const row = renderRow(item, index);
       if (!isGrouped) return <View style={index > 0 && styles.spaced}>{row}</View>;
+      if (index === detachedIndex) {
+        return (
+          <View style={[index > 0 && styles.spaced, index < lastIndex && styles.header]}>
+            {row}
+          </View>
+        );
+      }
       return (
-        <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
+        <GroupedRow
+          isFirst={index === 0 || index - 1 === detachedIndex}
+          isLast={index === lastIndex || index + 1 === detachedIndex}
+        >
           {row}
         </GroupedRow>
       );
     },
-    [renderRow, isGrouped, lastIndex],
+    [renderRow, isGrouped, detachedIndex, lastIndex],
   );
 
   return (
