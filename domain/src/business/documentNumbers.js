@@ -1,7 +1,7 @@
 import { getBusiness } from '../common/records.js';
 import { RuleError } from '../common/RuleError.js';
 
-const CREDIT_NOTE_PREFIX = 'CN-';
+export const CREDIT_NOTE_PREFIX = 'CN-';
 const PENDING_PREFIX = 'PENDING-';
 const PENDING_ID_LENGTH = 8;
 const SEQUENCE_WIDTH = 5;

@@ -9,6 +9,9 @@ import { checkStock } from '../stock/stockLevels.js';
 import { assertSaleStatus } from './saleChecks.js';
 import { sumQtyByProduct } from './saleQuantities.js';
 
+/** The `reason` of the credit note for goods refused at delivery. */
+export const REFUSAL_REASON = 'Refused at delivery';
+
 /** Takes the order's goods out of stock, except refused goods that can be sold again. */
 async function dispatchStock(repository, context, sale, refusedLines) {
   const saleableLines = refusedLines.filter((line) => line.isSaleable);
@@ -68,6 +71,6 @@ export async function deliverSale(repository, { refusedLines = [], ...payload },
     time,
     date,
     credit: refusal,
-    reason: 'Refused at delivery',
+    reason: REFUSAL_REASON,
   });
 }
