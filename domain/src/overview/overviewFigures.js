@@ -1,0 +1,52 @@
+import { addDays, toIndiaDate } from '../common/indiaDate.js';
+import { sumBy } from '../common/lists.js';
+import { canManage } from '../users/roles.js';
+
+/** A debt is overdue once it is older than this. */
+export const OVERDUE_DAY_COUNT = 30;
+
+const DAYS_PER_WEEK = 7;
+const MS_PER_WEEK = DAYS_PER_WEEK * 24 * 60 * 60 * 1000;
+
+/**
+ * Returns by how many whole percent `salesPaise` differs from the sales of a week ago up to the same
+ * time of day. Returns null if there were none, or if `sales` does not reach back to that day.
+ */
+export function compareWithLastWeek(salesPaise, { sales, now, historyStartDate }) {
+  const date = addDays(toIndiaDate(now), -DAYS_PER_WEEK);
+  if (date < historyStartDate) return null;
+
+  const endTime = new Date(Date.parse(now) - MS_PER_WEEK).toISOString();
+  const earlierSales = sales.filter(
+    (sale) => sale.date === date && sale.createdAt <= endTime && sale.status !== 'cancelled',
+  );
+  const earlierPaise = sumBy(earlierSales, (sale) => sale.totalPaise);
+  return earlierPaise === 0 ? null : Math.round(((salesPaise - earlierPaise) / earlierPaise) * 100);
+}
+
+/** Returns what `customers` owe and how many of them do. One's advance does not offset another's debt. */
+export function summarizeDues(customers) {
+  const debtors = customers.filter((customer) => customer.balancePaise > 0);
+  return {
+    duePaise: sumBy(debtors, (customer) => customer.balancePaise),
+    debtorCount: debtors.length,
+  };
+}
+
+/**
+ * Counts one day's check-ins. Active staff are expected to check in, and so is a manager or admin
+ * who has one of that day's `dayBooks` or `checks`.
+ */
+export function countCheckIns({ users, dayBooks, checks }) {
+  const checkIns = checks.filter((check) => check.kind === 'in');
+  const expectedIds = new Set([
+    ...users.filter((user) => user.active && !canManage(user)).map((user) => user.id),
+    ...dayBooks.map((dayBook) => dayBook.employeeId),
+    ...checkIns.map((check) => check.userId),
+  ]);
+  return {
+    checkedInCount: checkIns.length,
+    expectedCount: expectedIds.size,
+    unverifiedCount: checkIns.filter((check) => !check.verified).length,
+  };
+}

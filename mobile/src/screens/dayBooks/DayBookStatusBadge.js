@@ -1,0 +1,25 @@
+import { hasUnsettledCash, isLeftOpen } from '@pheri/domain/dayBooks/dayBookCash.js';
+import { useTranslation } from 'react-i18next';
+import { StatusBadge } from '../../components/StatusBadge.js';
+import { describeCashDifference } from './describeCashDifference.js';
+
+const STATUS_TONES = { assigned: 'muted', open: 'info', closed: 'success' };
+
+export function DayBookStatusBadge({ dayBook, today }) {
+  const { t } = useTranslation();
+  const { status, receivedCashPaise, expectedCashPaise } = dayBook;
+
+  if (isLeftOpen(dayBook, today))
+    return <StatusBadge tone="warning" label={t('dayBooks.presets.leftOpen')} />;
+  if (!hasUnsettledCash(dayBook)) {
+    return <StatusBadge tone={STATUS_TONES[status]} label={t(`dayBooks.statuses.${status}`)} />;
+  }
+  if (receivedCashPaise === null)
+    return <StatusBadge tone="warning" label={t('dayBooks.presets.cashDue')} />;
+  return (
+    <StatusBadge
+      tone="error"
+      label={describeCashDifference(t, receivedCashPaise - expectedCashPaise)}
+    />
+  );
+}

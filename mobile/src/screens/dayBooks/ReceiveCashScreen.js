@@ -1,0 +1,82 @@
+import { formatShortMoney } from '@pheri/domain/common/money.js';
+import { receiveCashSchema } from '@pheri/domain/dayBooks/dayBookSchemas.js';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BoundField } from '../../components/form/BoundField.js';
+import { FormScreen } from '../../components/form/FormScreen.js';
+import { AmountField } from '../../components/form/NumberFields.js';
+import { Notice } from '../../components/Notice.js';
+import { Panel } from '../../components/Panel.js';
+import { SummaryLine } from '../../components/SummaryLine.js';
+import { showToast } from '../../components/ToastHost.js';
+import { useClient } from '../../context/ClientContext.js';
+import { useRecord } from '../../hooks/storeHooks.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { ClosingCount } from './ClosingCard.js';
+import { DayBookLoader } from './DayBookLoader.js';
+import { describeCashDifference } from './describeCashDifference.js';
+import { useExpectedCashPaise } from './useExpectedCashPaise.js';
+
+function ReceiveCashForm({ dayBook }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store } = useClient();
+  const employee = useRecord('user', dayBook.employeeId);
+  const expectedCashPaise = useExpectedCashPaise(dayBook);
+  const form = useSchemaForm(receiveCashSchema, {
+    id: dayBook.id,
+    receivedCashPaise: dayBook.receivedCashPaise ?? dayBook.countedCashPaise,
+  });
+  const receivedCashPaise = useWatch({ control: form.control, name: 'receivedCashPaise' });
+  const differencePaise = Number.isInteger(receivedCashPaise)
+    ? receivedCashPaise - expectedCashPaise
+    : 0;
+
+  async function saveReceipt(payload) {
+    await store.saveItem({ entity: 'dayBook', op: 'update', payload });
+    showToast(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('dayBooks.cash.record')}
+      subtitle={joinDetails(
+        employee?.name,
+        dayBook.routeName,
+        t('format.dayDate', { value: dayBook.date }),
+      )}
+      form={form}
+      onSubmit={saveReceipt}
+    >
+      <Panel isTinted>
+        <SummaryLine
+          isTotal
+          label={t('dayBooks.cash.expected')}
+          value={formatShortMoney(expectedCashPaise)}
+        />
+        <ClosingCount dayBook={dayBook} expectedCashPaise={expectedCashPaise} />
+      </Panel>
+      <BoundField
+        name="receivedCashPaise"
+        as={AmountField}
+        label={t('dayBooks.cash.total')}
+        hint={t('dayBooks.cash.totalHint')}
+      />
+      {differencePaise !== 0 && (
+        <Notice
+          tone="warning"
+          message={t('dayBooks.cash.differs', {
+            difference: describeCashDifference(t, differencePaise),
+          })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function ReceiveCashScreen({ route: { params } }) {
+  return <DayBookLoader dayBookId={params.dayBookId} as={ReceiveCashForm} />;
+}

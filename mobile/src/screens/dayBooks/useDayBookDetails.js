@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { useReviewEntries } from '../../hooks/useReviewEntries.js';
+import { listEntryRows } from './EntryList.js';
+import { useDayBookEntries } from './useDayBookEntries.js';
+import { useExpectedCashPaise } from './useExpectedCashPaise.js';
+import { useStops } from './useStops.js';
+
+/** Returns everything that the screens of one day book show. */
+export function useDayBookDetails(dayBook) {
+  const { entries, isComplete, query } = useDayBookEntries(dayBook);
+  const progress = useStops(dayBook, entries);
+  const expectedCashPaise = useExpectedCashPaise(dayBook);
+  const allReviewEntries = useReviewEntries();
+  const reviewEntries = useMemo(
+    () =>
+      allReviewEntries.filter(
+        (entry) => entry.dayBookId === dayBook.id && entry.queuedAction !== 'edit',
+      ),
+    [allReviewEntries, dayBook.id],
+  );
+  const entryRows = useMemo(() => listEntryRows(entries, reviewEntries), [entries, reviewEntries]);
+
+  return {
+    dayBook,
+    entries,
+    isComplete,
+    query,
+    ...progress,
+    expectedCashPaise,
+    reviewEntries,
+    entryRows,
+  };
+}
+
+/** Returns '12 of 32 visited', or nothing where the phone lacks the entries or the customers. */
+export function describeProgress(t, { isComplete, stops, visitedCount }) {
+  if (!isComplete || stops.length === 0) return undefined;
+  return t('dayBooks.progress', { visitedCount, stopCount: stops.length });
+}

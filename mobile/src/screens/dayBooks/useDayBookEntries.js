@@ -1,0 +1,75 @@
+import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useClient } from '../../context/ClientContext.js';
+import { useRecordsBy, useStoreState } from '../../hooks/storeHooks.js';
+
+async function fetchAllPages(api, entity, dayBookId) {
+  const records = [];
+  let cursor;
+  do {
+    const page = await api.getJson(`/records/${entity}`, { dayBookId, cursor });
+    records.push(...page.records);
+    cursor = page.cursor;
+  } while (cursor);
+  return records;
+}
+
+async function fetchEntries(api, dayBookId) {
+  const [sales, collections, creditNotes, visits] = await Promise.all(
+    ['sale', 'collection', 'creditNote', 'visit'].map((entity) =>
+      fetchAllPages(api, entity, dayBookId),
+    ),
+  );
+  return { sales, collections, creditNotes, visits };
+}
+
+/** Returns both lists without duplicates. A cached record wins, since it has the unsent changes. */
+export function mergeRecords(cachedRecords, fetchedRecords = []) {
+  const cachedIds = new Set(cachedRecords.map((record) => record.id));
+  return [...cachedRecords, ...fetchedRecords.filter((record) => !cachedIds.has(record.id))];
+}
+
+/** Returns the cached `{ sales, collections, creditNotes, visits, deliveries }` of a day book. */
+export function useCachedEntries({ id, employeeId, date }) {
+  const sales = useRecordsBy('sale', 'dayBookId', id);
+  const collections = useRecordsBy('collection', 'dayBookId', id);
+  const creditNotes = useRecordsBy('creditNote', 'dayBookId', id);
+  const visits = useRecordsBy('visit', 'dayBookId', id);
+  const deliveredSales = useRecordsBy('sale', 'deliveredBy', employeeId);
+
+  return useMemo(() => {
+    const deliveries = deliveredSales.filter(
+      (sale) => sale.type === 'market_order' && toIndiaDate(sale.deliveredAt) === date,
+    );
+    return { sales, collections, creditNotes, visits, deliveries };
+  }, [sales, collections, creditNotes, visits, deliveredSales, date]);
+}
+
+/**
+ * Returns a day book's `entries`. Those of a day book older than the cache come from the server, and
+ * `isComplete` is false until its `query` has succeeded.
+ */
+export function useDayBookEntries(dayBook) {
+  const { api } = useClient();
+  const cached = useCachedEntries(dayBook);
+  const isCached = useStoreState((state) => dayBook.date >= state.historyStartDate);
+  const query = useQuery({
+    queryKey: ['dayBookEntries', dayBook.id],
+    queryFn: () => fetchEntries(api, dayBook.id),
+    enabled: !isCached,
+  });
+  const fetched = query.data;
+
+  const entries = useMemo(
+    () => ({
+      sales: mergeRecords(cached.sales, fetched?.sales),
+      collections: mergeRecords(cached.collections, fetched?.collections),
+      creditNotes: mergeRecords(cached.creditNotes, fetched?.creditNotes),
+      visits: mergeRecords(cached.visits, fetched?.visits),
+      deliveries: cached.deliveries,
+    }),
+    [cached, fetched],
+  );
+  return { entries, isComplete: isCached || Boolean(fetched), query };
+}
