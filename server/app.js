@@ -11,6 +11,7 @@ import { createExportsRouter } from './routes/exports.js';
 import { createHealthRouter } from './routes/health.js';
 import { createMediaRouter } from './routes/media.js';
 import { createRecordsRouter } from './routes/records.js';
+import { createReportsRouter } from './routes/reports.js';
 import { createSyncRouter } from './routes/sync.js';
 import { createUsersRouter } from './routes/users.js';
 
@@ -42,6 +43,7 @@ export function createApp({ config, database, logger, limits, getNow = getSystem
   app.use(createUsersRouter(dependencies));
   app.use(createMediaRouter(dependencies));
   app.use(createRecordsRouter(dependencies));
+  app.use(createReportsRouter(dependencies));
   app.use(createExportsRouter(dependencies));
 
   app.use(handleUnknownRoute, createErrorHandler(logger));
