@@ -72,3 +72,22 @@ for (const [description, buildTextItem] of Object.entries(UNIQUE_TEXT_BUILDERS))
     );
   });
 }
+
+test('deleting a price list removes its prices from products', async () => {
+  const { applyItem, getRecord, updateRecord, users } = await createTestBusiness();
+  const { id } = await applyItem(users.admin, buildCreateItem('priceList', { name: 'Hotels' }));
+  await updateRecord('product', { listPrices: [{ priceListId: id, pricePaise: 4500 }] });
+
+  await applyItem(users.admin, buildDeletion('priceList', id));
+
+  assert.deepEqual(getRecord('product').listPrices, []);
+});
+
+test('deleting a product deletes its schemes', async () => {
+  const { applyItem, getRecord, items, ids, users } = await createTestBusiness();
+  const scheme = await applyItem(users.admin, items.buildScheme({ freeQty: 1 }));
+
+  await applyItem(users.admin, buildDeletion('product', ids.product));
+
+  assert.equal(getRecord('scheme', scheme.id), undefined);
+});

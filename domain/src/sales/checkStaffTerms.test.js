@@ -145,3 +145,17 @@ test('a scheme discount counts against the staff limit only below its minQty', a
   assert.equal((await pushLine(business, { qty: 2, discountBp: 3000 })).status, 'ok');
   assert.equal((await pushLine(business, { qty: 1, discountBp: 2000 })).status, 'rejected');
 });
+
+test('staff may sell a case whose size was removed within the last 7 days', async () => {
+  const business = await createTestBusiness();
+  await business.updateRecord('product', { unitsPerCase: 4 });
+  await business.updateRecord('product', { unitsPerCase: null });
+
+  const outcome = await pushLine(business, {
+    isCase: true,
+    unitsPerCase: 4,
+    unitPricePaise: 20_000,
+  });
+
+  assert.equal(outcome.status, 'ok');
+});

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createTestBusiness } from '../testing/createTestBusiness.js';
 import { buildCreateItem } from '../testing/items.js';
@@ -106,4 +107,17 @@ test('a delivery cannot overwrite the credit note whose id equals its clientId',
   await assert.rejects(applyItem(users.staff, { ...delivery, clientId: creditNote.id }), {
     code: 'ALREADY_EXISTS',
   });
+});
+
+test('a signature at delivery keeps the signature of the order', async () => {
+  const { applyItem, items, users } = await createTestBusiness();
+  const order = await applyItem(
+    users.staff,
+    items.buildSale({ type: 'market_order', signatureKey: randomUUID() }),
+  );
+  const signatureKey = randomUUID();
+
+  const sale = await applyItem(users.staff, items.buildDelivery(order, { signatureKey }));
+
+  assert.deepEqual([sale.orderSignatureKey, sale.signatureKey], [order.signatureKey, signatureKey]);
 });
