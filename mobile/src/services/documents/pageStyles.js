@@ -57,6 +57,7 @@ export const ROLL_STYLES = `${BASE_STYLES}
   .name { font-size: 9pt; font-weight: 700; }
   .grid { font-size: 7.5pt; }
   .grid th, .grid .total td { border-bottom: 0.5pt solid; }
+  th, td { padding: 0.5pt 0; }
   td + td, th + th { padding-left: 3pt; }
   .summary .total td { padding-top: 2pt; padding-bottom: 2pt; font-size: 10pt; }
   .upi { text-align: center; }

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { EntryRow } from '../../components/EntryRow.js';
+import { MediaImage } from '../../components/MediaImage.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
+import { listSettlementLines, listTotalLines } from '../../services/documents/invoiceTexts.js';
+import { DetailsPanel, TotalsPanel } from './DocumentPanels.js';
+
+/** Everything below the goods of `sale`: totals, credit notes, images and remarks. */
+export function InvoiceDetails({ sale, creditNotes }) {
+  const { t } = useTranslation();
+  const isOwnSale = useCurrentUser().id === sale.employeeId;
+  const employee = useRecord('user', sale.employeeId);
+  const canceller = useRecord('user', sale.cancelledBy);
+  const isDeliveredOrder = sale.type === 'market_order' && Boolean(sale.deliveredAt);
+
+  const details = [
+    [t('common.note'), sale.note],
+    [t('invoices.paymentReference'), sale.paymentReference],
+    [
+      t('invoices.delivered'),
+      isDeliveredOrder && t('format.dateAndTime', { value: sale.deliveredAt }),
+    ],
+    [t('invoices.salesperson'), !isOwnSale && employee?.name],
+    [t('invoices.cancelledBy'), canceller?.name],
+  ];
+
+  return (
+    <>
+      <TotalsPanel
+        lines={[...listTotalLines(t, sale), ...listSettlementLines(t, sale, creditNotes)]}
+      />
+      <RowGroup>
+        {creditNotes
+          .filter((creditNote) => creditNote.saleId === sale.id)
+          .map((creditNote) => (
+            <EntryRow key={creditNote.id} entity="creditNote" record={creditNote} />
+          ))}
+      </RowGroup>
+      <MediaImage
+        kind="signature"
+        mediaKey={sale.orderSignatureKey}
+        label={t('invoices.orderSignature')}
+      />
+      <MediaImage
+        kind="signature"
+        mediaKey={sale.signatureKey}
+        label={sale.orderSignatureKey ? t('invoices.deliverySignature') : t('invoices.signature')}
+      />
+      <MediaImage
+        kind="receipt"
+        mediaKey={sale.receiptPhotoKey}
+        label={t('invoices.receiptPhoto')}
+      />
+      <DetailsPanel details={details} overrides={sale.overrides} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { addDays } from '@pheri/domain/common/indiaDate.js';
+import { MAX_NAME_LENGTH } from '@pheri/domain/common/limits.js';
+import { sortBy } from '@pheri/domain/common/lists.js';
+import { useEffect, useMemo, useState } from 'react';
+import { useRecordHistory } from '../../hooks/remoteHooks.js';
+import { useStoreState, useTable } from '../../hooks/storeHooks.js';
+import { useSearch } from '../../hooks/useSearch.js';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+const getSearchText = (sale) => `${sale.invoiceNo} ${sale.customerName}`;
+const sortNewestFirst = (sales) => sortBy(sales, (sale) => sale.createdAt).reverse();
+
+function useDebouncedText(text) {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+/**
+ * Finds sales by `searchText` and the optional `customerId`, `from` and `to`. Returns `sales`,
+ * newest first: the cached ones at once, and older ones as the server sends them. `olderQuery` is
+ * for an OlderRecordsFooter, and is null if the cache covers the whole range.
+ */
+export function useSaleHistory({ searchText, customerId, from, to }) {
+  const table = useTable('sale');
+  const historyStartDate = useStoreState((state) => state.historyStartDate);
+  const cachedSales = useMemo(() => {
+    const sales = customerId ? table.listRecordsBy('customerId', customerId) : table.listRecords();
+    return sortNewestFirst(
+      sales.filter(({ date }) => (!from || date >= from) && (!to || date <= to)),
+    );
+  }, [table, customerId, from, to]);
+  const cachedMatches = useSearch(cachedSales, getSearchText, searchText);
+
+  const search = searchText.trim().slice(0, MAX_NAME_LENGTH);
+  const isTyping = useDebouncedText(search) !== search;
+  const isCovered = Boolean(from) && from >= historyStartDate;
+  const olderEndDate = to && to < historyStartDate ? to : addDays(historyStartDate, -1);
+  const { records: olderSales, query } = useRecordHistory(
+    'sale',
+    { customerId, from, to: olderEndDate, search: search || undefined },
+    { enabled: !isCovered && !isTyping },
+  );
+
+  const sales = useMemo(() => {
+    const uncachedSales = olderSales.filter((sale) => !table.getRecord(sale.id));
+    return uncachedSales.length === 0
+      ? cachedMatches
+      : sortNewestFirst([...cachedMatches, ...uncachedSales]);
+  }, [cachedMatches, olderSales, table]);
+
+  if (isCovered) return { sales, olderQuery: null };
+  return { sales, olderQuery: isTyping ? { isFetching: true } : query };
+}

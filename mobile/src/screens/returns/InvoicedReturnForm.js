@@ -1,0 +1,118 @@
+import { priceReturn } from '@pheri/domain/creditNotes/priceReturn.js';
+import {
+  EMPTY_RETURN_ENTRY,
+  mergeReturnLines,
+  splitReturnEntry,
+} from '@pheri/domain/creditNotes/returnEntries.js';
+import { hasReturnableGoods } from '@pheri/domain/sales/getSaleActions.js';
+import { getReturnableQty } from '@pheri/domain/sales/saleQuantities.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState.js';
+import { RecordList } from '../../components/RecordList.js';
+import { SearchField } from '../../components/SearchField.js';
+import { StackScreen } from '../../components/StackScreen.js';
+import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { createSearch } from '../../services/createSearch.js';
+import { describeLineQty } from '../../services/documents/invoiceTexts.js';
+import { MissingDocument } from '../invoices/MissingDocument.js';
+import { ReturnEntryFields } from './ReturnEntryFields.js';
+import { ReturnFormFrame } from './ReturnFormFrame.js';
+
+const MIN_SEARCHABLE_LINE_COUNT = 7;
+
+function buildInitialEntries(sale, resentLines = []) {
+  const entries = sale.lines.map((_line, lineIndex) => ({ ...EMPTY_RETURN_ENTRY, lineIndex }));
+  for (const entry of mergeReturnLines(resentLines)) {
+    if (entries[entry.lineIndex]) entries[entry.lineIndex] = entry;
+  }
+  return entries;
+}
+
+/** Limits `entries` to what is still returnable, since another return can sync in meanwhile. */
+function limitToReturnable(entries, sale) {
+  return entries.flatMap((entry) => {
+    const returnableQty = getReturnableQty(sale.lines[entry.lineIndex]);
+    return returnableQty > 0 ? [{ ...entry, qty: Math.min(entry.qty, returnableQty) }] : [];
+  });
+}
+
+function ReturnableLines({ sale, resentPayload }) {
+  const { t } = useTranslation();
+  const [initialEntries] = useState(() => buildInitialEntries(sale, resentPayload?.lines));
+  const [typedEntries, setTypedEntries] = useState(initialEntries);
+  const [query, setQuery] = useState('');
+  const entries = limitToReturnable(typedEntries, sale);
+  const lines = entries.flatMap(splitReturnEntry);
+  const searchEntries = createSearch(entries, ({ lineIndex }) => sale.lines[lineIndex].productName);
+
+  function updateEntry(lineIndex, changes) {
+    setTypedEntries((previous) =>
+      previous.map((entry) => (entry.lineIndex === lineIndex ? { ...entry, ...changes } : entry)),
+    );
+  }
+
+  function renderRow(entry) {
+    const line = sale.lines[entry.lineIndex];
+    const maxQty = getReturnableQty(line);
+    const caption = joinDetails(
+      t('returns.upTo', { quantity: `${maxQty} ${line.unit}` }),
+      line.isCase && t('returns.billedAs', { quantity: describeLineQty(t, line) }),
+    );
+    return (
+      <ReturnEntryFields
+        name={line.productName}
+        caption={caption}
+        unit={line.unit}
+        maxQty={maxQty}
+        entry={entry}
+        onChange={(changes) => updateEntry(entry.lineIndex, changes)}
+      />
+    );
+  }
+
+  return (
+    <ReturnFormFrame
+      subtitle={joinDetails(sale.customerName, sale.invoiceNo)}
+      fields={{ saleId: sale.id, lines }}
+      totalPaise={priceReturn(sale, lines).totals.totalPaise}
+      isDirty={typedEntries !== initialEntries && lines.length > 0}
+      resentPayload={resentPayload}
+    >
+      <RecordList
+        records={searchEntries(query)}
+        getKey={(entry) => String(entry.lineIndex)}
+        renderRow={renderRow}
+        header={
+          sale.lines.length >= MIN_SEARCHABLE_LINE_COUNT && (
+            <SearchField
+              placeholder={t('returns.searchProducts')}
+              value={query}
+              onChange={setQuery}
+            />
+          )
+        }
+        empty={<EmptyState icon="magnify" title={t('common.noMatches')} />}
+      />
+    </ReturnFormFrame>
+  );
+}
+
+export function InvoicedReturnForm({ saleId, resentPayload }) {
+  const { t } = useTranslation();
+  const { record: sale, query } = useRecordOrFetch('sale', saleId);
+  if (!sale) return <MissingDocument title={t('returns.title')} recordId={saleId} query={query} />;
+  if (hasReturnableGoods(sale))
+    return <ReturnableLines sale={sale} resentPayload={resentPayload} />;
+
+  return (
+    <StackScreen title={t('returns.title')} subtitle={sale.invoiceNo}>
+      <EmptyState
+        icon="keyboard-return"
+        title={t('returns.nothingToReturn')}
+        message={t('returns.nothingToReturnHint')}
+      />
+    </StackScreen>
+  );
+}
