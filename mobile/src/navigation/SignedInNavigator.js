@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useClient } from '../context/ClientContext.js';
 import { useStoreState, useSyncStatus } from '../hooks/storeHooks.js';
 import StartupScreen from '../screens/auth/StartupScreen.js';
+import { PushListener } from '../screens/notifications/PushListener.js';
+import { RejectionBanner } from '../screens/review/RejectionBanner.js';
 import { STACK_SCREENS } from './stackScreens.js';
 import { TabNavigator } from './TabNavigator.js';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer.js';
@@ -30,6 +32,8 @@ export function SignedInNavigator({ navigationRef }) {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <RejectionBanner />
+      <PushListener />
     </ThemedNavigationContainer>
   );
 }
