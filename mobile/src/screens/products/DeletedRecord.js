@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState.js';
+import { StackScreen } from '../../components/StackScreen.js';
+
+/** Replaces a screen whose record has left the cache. */
+export function DeletedRecord({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackScreen title={title}>
+      <EmptyState
+        icon="delete-outline"
+        title={t('errors.NOT_FOUND.default')}
+        actionLabel={t('common.goBack')}
+        onAction={() => navigation.goBack()}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { categorySchema } from '@pheri/domain/categories/categorySchemas.js';
+import { priceListSchema } from '@pheri/domain/pricing/pricingSchemas.js';
+import { useTranslation } from 'react-i18next';
+import { BoundField } from '../../components/form/BoundField.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
+import { useClient } from '../../context/ClientContext.js';
+import { useNewId } from '../../hooks/useNewId.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+
+const SCHEMAS = { category: categorySchema, priceList: priceListSchema };
+
+/** Creates a category or a price list, or renames `record`. Then calls `onSaved(id)`. */
+export function NameSheet({ entity, record, title, onSaved, onClose }) {
+  const { t } = useTranslation();
+  const { store } = useClient();
+  const newId = useNewId();
+  const form = useSchemaForm(SCHEMAS[entity], {
+    id: record?.id ?? newId,
+    name: record?.name ?? '',
+  });
+
+  async function saveName(payload) {
+    await store.saveItem({ entity, op: record ? 'update' : 'create', payload });
+    onClose();
+    onSaved?.(payload.id);
+  }
+
+  return (
+    <FormSheet title={title} form={form} onSubmit={saveName} onClose={onClose}>
+      <BoundField name="name" label={t('common.name')} autoCapitalize="words" autoFocus />
+    </FormSheet>
+  );
+}
