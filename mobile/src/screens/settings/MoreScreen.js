@@ -1,8 +1,125 @@
+import { canManage, isAdmin } from '@pheri/domain/users/roles.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AppIcon } from '../../components/AppIcon.js';
+import { Row } from '../../components/Flex.js';
+import { IconAction } from '../../components/IconAction.js';
+import { ListRow } from '../../components/ListRow.js';
+import { RowGroup } from '../../components/RowGroup.js';
+import { SyncingScrollBody } from '../../components/ScrollBody.js';
+import { StatusBadge } from '../../components/StatusBadge.js';
 import { SyncStatusPill } from '../../components/SyncStatusPill.js';
 import { TabScreen } from '../../components/TabScreen.js';
+import { SPACING } from '../../constants/theme.js';
+import { useBusiness, useCurrentUser, useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
+import { useReviewEntries } from '../../hooks/useReviewEntries.js';
+import { useUnreadNotifications } from '../../hooks/useUnreadNotifications.js';
+import { joinDetails } from '../../locales/joinDetails.js';
 
-export default function MoreScreen() {
+function ScreenLink({ screenName, params, icon, count = 0, countTone }) {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.More')} headerContent={<SyncStatusPill />} />;
+  const navigation = useNavigation();
+  const trailing = count > 0 && (
+    <Row gap={SPACING.small}>
+      <StatusBadge tone={countTone} label={t('format.integer', { value: count })} />
+      <AppIcon name="chevron-right" />
+    </Row>
+  );
+
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`settings.links.${screenName}`)}
+      trailing={trailing}
+      onPress={() => navigation.navigate(screenName, params)}
+    />
+  );
+}
+
+function AttentionLinks() {
+  const reviewCount = useReviewEntries().length;
+  const unreadCount = useUnreadNotifications().length;
+  return (
+    <RowGroup>
+      <ScreenLink
+        screenName="NeedsReview"
+        icon="alert-circle-outline"
+        count={reviewCount}
+        countTone="warning"
+      />
+      <ScreenLink
+        screenName="Notifications"
+        icon="bell-outline"
+        count={unreadCount}
+        countTone="info"
+      />
+    </RowGroup>
+  );
+}
+
+function TradeLinks() {
+  const customerCount = useRecords('customer').length;
+  const orderCount = useRecordsBy('sale', 'status', 'confirmed').length;
+  return (
+    <RowGroup>
+      <ScreenLink screenName="Customers" icon="storefront-outline" count={customerCount} />
+      <ScreenLink screenName="Invoices" icon="receipt-text-outline" />
+      <ScreenLink screenName="Deliveries" icon="truck-delivery-outline" count={orderCount} />
+    </RowGroup>
+  );
+}
+
+function ManagerLinks() {
+  const routeCount = useRecords('route').length;
+  const employeeCount = useRecordsBy('user', 'active', true).length;
+  return (
+    <RowGroup>
+      <ScreenLink screenName="Routes" icon="map-marker-path" count={routeCount} />
+      <ScreenLink screenName="Team" icon="account-group-outline" count={employeeCount} />
+      <ScreenLink screenName="Attendance" icon="calendar-check-outline" />
+      <ScreenLink screenName="Incentives" icon="trophy-outline" />
+      <ScreenLink screenName="ImportExport" icon="swap-vertical" />
+    </RowGroup>
+  );
+}
+
+function StaffLinks({ userId }) {
+  return (
+    <RowGroup>
+      <ScreenLink screenName="Attendance" params={{ userId }} icon="calendar-check-outline" />
+      <ScreenLink screenName="Incentives" icon="trophy-outline" />
+    </RowGroup>
+  );
+}
+
+export default function MoreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const business = useBusiness();
+
+  return (
+    <TabScreen
+      title={t('common.tabs.More')}
+      subtitle={joinDetails(user.name, business.name)}
+      actions={
+        <IconAction
+          icon="cog-outline"
+          tone="onBrand"
+          label={t('settings.links.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      headerContent={<SyncStatusPill />}
+    >
+      <SyncingScrollBody>
+        <AttentionLinks />
+        <TradeLinks />
+        {canManage(user) ? <ManagerLinks /> : <StaffLinks userId={user.id} />}
+        <RowGroup>
+          {isAdmin(user) && <ScreenLink screenName="BusinessSettings" icon="domain" />}
+          <ScreenLink screenName="Settings" icon="cog-outline" />
+        </RowGroup>
+      </SyncingScrollBody>
+    </TabScreen>
+  );
 }
