@@ -1,0 +1,71 @@
+import { sortByName } from '@pheri/domain/common/lists.js';
+import { sortRouteCustomers } from '@pheri/domain/routes/sortRouteCustomers.js';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState.js';
+import { IconAction } from '../../components/IconAction.js';
+import { ListRow } from '../../components/ListRow.js';
+import { RecordList } from '../../components/RecordList.js';
+import { SearchField } from '../../components/SearchField.js';
+import { StackScreen } from '../../components/StackScreen.js';
+import { useRecordsBy, useTable } from '../../hooks/storeHooks.js';
+import { useSearch } from '../../hooks/useSearch.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { describeBalance } from './describeBalance.js';
+
+const getSearchText = ({ name, phone }) => `${name} ${phone ?? ''}`;
+
+/** Returns the customers on `route` in visit order, then the others by name. */
+function sortRouteFirst(customers, route) {
+  if (!route) return sortByName(customers);
+  const routeCustomers = customers.filter((customer) => customer.routeId === route.id);
+  const otherCustomers = customers.filter((customer) => customer.routeId !== route.id);
+  return [...sortRouteCustomers(route, routeCustomers), ...sortByName(otherCustomers)];
+}
+
+export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routeTable = useTable('route');
+  const route = routeTable.getRecord(routeId);
+  const customers = useRecordsBy('customer', 'active', true);
+  const sortedCustomers = useMemo(() => sortRouteFirst(customers, route), [customers, route]);
+  const [query, setQuery] = useState('');
+  const matches = useSearch(sortedCustomers, getSearchText, query);
+  const addCustomer = () => navigation.navigate('CustomerForm', { routeId });
+
+  return (
+    <StackScreen
+      title={title}
+      subtitle={t('sales.customer.choose')}
+      actions={<IconAction icon="plus" label={t('sales.customer.add')} onPress={addCustomer} />}
+    >
+      <RecordList
+        records={matches}
+        renderRow={(customer) => (
+          <ListRow
+            icon="storefront-outline"
+            title={customer.name}
+            subtitle={joinDetails(
+              routeTable.getRecord(customer.routeId)?.name,
+              describeBalance(t, customer),
+            )}
+            onPress={() => onSelect(customer.id)}
+          />
+        )}
+        header={
+          <SearchField placeholder={t('sales.customer.search')} value={query} onChange={setQuery} />
+        }
+        empty={
+          <EmptyState
+            icon="storefront-outline"
+            title={query ? t('common.noMatches') : t('sales.customer.none')}
+            actionLabel={t('sales.customer.add')}
+            onAction={addCustomer}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { sortByName } from '@pheri/domain/common/lists.js';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useTable } from '../../hooks/storeHooks.js';
+import { useSearch } from '../../hooks/useSearch.js';
+import { useDraft } from './draftHooks.js';
+
+const getSearchText = ({ name, sku, barcode }) => `${name} ${sku} ${barcode ?? ''}`;
+
+/**
+ * Returns the products that match `query` or, without one, `filter`: 'usual', 'all', 'added' or a
+ * category id.
+ */
+export function useFilteredProducts({ activeProducts, usualProductIds, filter, query }) {
+  const productTable = useTable('product');
+  const sortedProducts = useMemo(() => sortByName(activeProducts), [activeProducts]);
+  const matches = useSearch(sortedProducts, getSearchText, query);
+  const addedProductIds = useDraft(
+    useShallow((draft) => (filter === 'added' ? Object.keys(draft.items) : null)),
+  );
+
+  return useMemo(() => {
+    if (query || filter === 'all') return matches;
+    if (filter === 'added') return addedProductIds.map(productTable.getRecord).filter(Boolean);
+    if (filter === 'usual')
+      return usualProductIds.map(productTable.getRecord).filter((product) => product?.active);
+    return matches.filter((product) => product.categoryId === filter);
+  }, [query, filter, matches, addedProductIds, usualProductIds, productTable]);
+}
