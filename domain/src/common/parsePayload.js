@@ -9,7 +9,7 @@ export function parsePayload(schema, payload) {
   if (result.success) return result.data;
 
   const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT).map((issue) => ({
-    path: issue.path.join('.').slice(0, MAX_NAME_LENGTH),
+    path: issue.path.join('.'),
     message: issue.message.slice(0, MAX_NAME_LENGTH),
   }));
   const message = issues.map((issue) => `${issue.path || 'payload'}: ${issue.message}`).join('; ');
