@@ -8,13 +8,15 @@ import { allocateTemporaryFile, deleteTemporaryFile } from './temporaryFiles.js'
 // On Android the receiving app may read a file after shareAsync resolves, so shared files remain
 // until clearTemporaryFiles runs at the next start.
 
-async function sharePdf({ html, fileName, widthPt, heightPt }) {
+async function sharePdf({ html, fileName, widthPt, heightPt, marginPt }) {
   const { uri } = await printToFileAsync({
     html,
     // Android takes whole points, and would scale the text by the phone's font size.
     width: Math.round(widthPt),
     height: Math.round(heightPt),
     textZoom: 100,
+    // iOS ignores the margins in the page's CSS, and Android ignores these.
+    margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
   });
   const file = allocateTemporaryFile(fileName);
   await new File(uri).move(file);
