@@ -42,25 +42,26 @@ function AddButtons({ offer, onChange }) {
   );
 }
 
+/** Pieces come first, so that a second tap on Add adds a piece and not a case. */
 function Steppers({ offer, item, onChange }) {
   const { t } = useTranslation();
   const { name, unit } = offer.product;
   return (
     <Column gap={SPACING.small}>
-      {offer.casePricePaise !== null && (
-        <QuantityStepper
-          label={t('sales.item.casesOf', { name })}
-          unit={t('sales.item.caseUnit', { count: item.caseQty })}
-          value={item.caseQty}
-          onChange={(caseQty) => onChange({ caseQty })}
-        />
-      )}
       {(offer.piecePricePaise !== null || item.looseQty > 0) && (
         <QuantityStepper
           label={t('sales.item.quantityOf', { name })}
           unit={unit}
           value={item.looseQty}
           onChange={(looseQty) => onChange({ looseQty })}
+        />
+      )}
+      {offer.casePricePaise !== null && (
+        <QuantityStepper
+          label={t('sales.item.casesOf', { name })}
+          unit={t('sales.item.caseUnit', { count: item.caseQty })}
+          value={item.caseQty}
+          onChange={(caseQty) => onChange({ caseQty })}
         />
       )}
     </Column>

@@ -9,7 +9,8 @@ import { BoundField } from '../../components/form/BoundField.js';
 import { AmountField, PercentField } from '../../components/form/NumberFields.js';
 import { useBusiness, useCurrentUser } from '../../hooks/storeHooks.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { describePrices } from './describeOffer.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { describeCasePrice, describePiecePrice } from './describeOffer.js';
 import { useDraftActions } from './draftHooks.js';
 import { TermsSheet } from './TermsSheet.js';
 
@@ -73,7 +74,10 @@ export function ItemTermsSheet({ offer, onClose }) {
     <TermsSheet title={offer.product.name} form={form} onSubmit={applyTerms}>
       <AppText tone="muted">
         {t('sales.terms.usualPrice', {
-          prices: describePrices(t, offer, EMPTY_ITEM),
+          prices: joinDetails(
+            describePiecePrice(t, offer, EMPTY_ITEM),
+            describeCasePrice(t, offer, EMPTY_ITEM),
+          ),
           taxRateBp: offer.product.taxRateBp,
         })}
       </AppText>

@@ -37,7 +37,14 @@ function QuickAmounts({ payment: { payablePaise, maxPaise, enteredPaise }, hasOl
 }
 
 /** The mode, amount and UPI reference. A missing reference is an error only once `hasSubmitted`. */
-export function PaymentFields({ payment, reference, customer, issues, hasSubmitted }) {
+export function PaymentFields({
+  payment,
+  reference,
+  referenceRef,
+  customer,
+  issues,
+  hasSubmitted,
+}) {
   const { t } = useTranslation();
   const { changeDraft } = useDraftActions();
   const modeOptions = PAYMENT_MODES.map((mode) => ({
@@ -75,6 +82,7 @@ export function PaymentFields({ payment, reference, customer, issues, hasSubmitt
             note={customer.name}
           />
           <TextField
+            ref={referenceRef}
             label={t('sales.payment.reference')}
             value={reference}
             errorMessage={hasSubmitted && getErrorMessage('reference')}

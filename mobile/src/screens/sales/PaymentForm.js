@@ -13,7 +13,7 @@ import { SignaturePad } from '../../components/SignaturePad.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { describeError } from '../../locales/describeError.js';
 import { BalanceAfterSale } from './BalanceAfterSale.js';
-import { BillTermsSheet } from './BillTermsSheet.js';
+import { BillTermsAction } from './BillTermsAction.js';
 import { BillTotals } from './BillTotals.js';
 import { useDraftActions } from './draftHooks.js';
 import { PaymentFields } from './PaymentFields.js';
@@ -25,7 +25,7 @@ export function PaymentForm({ draft, customer, dayBookId }) {
   const { changeDraft } = useDraftActions();
   const signatureRef = useRef(null);
   const saveSale = useSaveSale(signatureRef);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const referenceRef = useRef(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [saveError, setSaveError] = useState(null);
 
@@ -41,6 +41,7 @@ export function PaymentForm({ draft, customer, dayBookId }) {
   async function handleSave() {
     setHasSubmitted(true);
     setSaveError(null);
+    if (issues[0]?.path[0] === 'reference') referenceRef.current.focus();
     if (issues.length > 0) return;
     try {
       assertValidTotals({ ...bill, paidPaise: payment.paidPaise });
@@ -59,20 +60,14 @@ export function PaymentForm({ draft, customer, dayBookId }) {
     <StackScreen
       title={t('sales.payment.title')}
       subtitle={customer.name}
-      actions={
-        <AppButton
-          mode="text"
-          icon="sale-outline"
-          label={t('sales.terms.shortTitle')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      }
+      actions={<BillTermsAction />}
     >
       <ScrollBody>
         <BillTotals bill={bill} prepaidPaise={payment.prepaidPaise} note={draft.note} />
         <PaymentFields
           payment={payment}
           reference={draft.paymentReference}
+          referenceRef={referenceRef}
           customer={customer}
           issues={issues}
           hasSubmitted={hasSubmitted}
@@ -99,7 +94,6 @@ export function PaymentForm({ draft, customer, dayBookId }) {
           onPress={handleSave}
         />
       </ActionBar>
-      {isSheetOpen && <BillTermsSheet onClose={() => setIsSheetOpen(false)} />}
     </StackScreen>
   );
 }

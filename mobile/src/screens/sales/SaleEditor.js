@@ -8,13 +8,14 @@ import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecordsBy } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { BillTermsAction } from './BillTermsAction.js';
 import { describeBalance } from './describeBalance.js';
+import { DiscardDraftButton } from './DiscardDraftButton.js';
 import { useDraftActions } from './draftHooks.js';
 import { ItemTermsSheet } from './ItemTermsSheet.js';
 import { NoProductsState } from './NoProductsState.js';
 import { RepeatOrderButton } from './RepeatOrderButton.js';
 import { SaleFilterChips } from './SaleFilterChips.js';
-import { SaleHeaderActions } from './SaleHeaderActions.js';
 import { SaleProductRow } from './SaleProductRow.js';
 import { SaleTotalBar } from './SaleTotalBar.js';
 import { SaleTypeField } from './SaleTypeField.js';
@@ -38,6 +39,7 @@ export function SaleEditor({ title, customer, onContinue }) {
   const [query, setQuery] = useState('');
   const [editedOffer, setEditedOffer] = useState(null);
   const products = useFilteredProducts({ activeProducts, usualProductIds, filter, query });
+  const isShowingAdded = !query && filter === 'added';
 
   function selectFilter(newFilter) {
     changeDraft({ items: removeEmptyItems(getDraft().items) });
@@ -80,7 +82,7 @@ export function SaleEditor({ title, customer, onContinue }) {
     <StackScreen
       title={title}
       subtitle={joinDetails(customer.name, describeBalance(t, customer), creditLimit)}
-      actions={<SaleHeaderActions />}
+      actions={<BillTermsAction isCompact />}
     >
       <RecordList
         records={products}
@@ -88,10 +90,11 @@ export function SaleEditor({ title, customer, onContinue }) {
           <SaleProductRow productId={product.id} getOffer={getOffer} onEdit={setEditedOffer} />
         )}
         header={header}
+        footer={isShowingAdded && products.length > 0 && <DiscardDraftButton />}
         empty={
           <NoProductsState
             isCatalogEmpty={activeProducts.length === 0}
-            isShowingAdded={!query && filter === 'added'}
+            isShowingAdded={isShowingAdded}
             onShowAll={() => selectFilter('all')}
           />
         }

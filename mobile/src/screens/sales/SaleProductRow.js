@@ -10,23 +10,27 @@ import { Column, Row } from '../../components/Flex.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
-import { describeNextStep, describePrices } from './describeOffer.js';
+import { describeCasePrice, describeNextStep, describePiecePrice } from './describeOffer.js';
 import { useDraft } from './draftHooks.js';
 import { ItemQuantityControls } from './ItemQuantityControls.js';
 
-function PriceAndStock({ offer, item }) {
+function PriceAndStock({ offer, item, isAdded }) {
   const { t } = useTranslation();
   const { product } = offer;
+  const piecePrice = describePiecePrice(t, offer, item);
+  const casePrice = (isAdded || !piecePrice) && describeCasePrice(t, offer, item);
+
   return (
-    <AppText variant="caption" tone="muted">
-      {describePrices(t, offer, item)}
-      {product.stockQty > 0 && ' · '}
+    <>
+      <AppText variant="caption" tone="muted">
+        {[piecePrice, casePrice].filter(Boolean).join('\n') || t('sales.item.noPrice')}
+      </AppText>
       {product.stockQty > 0 && (
         <AppText variant="caption" tone={isLowOnStock(product) ? 'warning' : 'muted'}>
           {t('sales.item.left', { quantity: describeQuantity(t, product, product.stockQty) })}
         </AppText>
       )}
-    </AppText>
+    </>
   );
 }
 
@@ -83,7 +87,7 @@ export const SaleProductRow = memo(function SaleProductRow({ productId, getOffer
           <AppText variant="strong" numberOfLines={3}>
             {offer.product.name}
           </AppText>
-          <PriceAndStock offer={offer} item={item} />
+          <PriceAndStock offer={offer} item={item} isAdded={Boolean(addedItem)} />
           {addedItem && <ItemAmount {...pricedItem} />}
         </Pressable>
         <ItemQuantityControls offer={offer} item={addedItem} />

@@ -1,19 +1,22 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 
-/** Returns the prices of a draft item, such as '₹9 · ₹816 a case of 96 · MRP ₹10'. */
-export function describePrices(t, offer, item) {
-  const { unitsPerCase, mrpPaise, priceIncludesTax } = offer.product;
-  const piecePricePaise = item.piecePricePaise ?? offer.piecePricePaise;
-  const casePricePaise = item.casePricePaise ?? offer.casePricePaise;
-  if (piecePricePaise === null && casePricePaise === null) return t('sales.item.noPrice');
-
+/** Returns the price of a piece, such as '₹9 with GST · MRP ₹10', or null if it has none. */
+export function describePiecePrice(t, offer, item) {
+  const { mrpPaise, priceIncludesTax } = offer.product;
+  const pricePaise = item.piecePricePaise ?? offer.piecePricePaise;
+  if (pricePaise === null) return null;
   return joinDetails(
-    piecePricePaise !== null && formatShortMoney(piecePricePaise),
-    casePricePaise !== null && t('sales.item.perCase', { casePricePaise, unitsPerCase }),
-    priceIncludesTax && t('sales.item.withTax'),
+    priceIncludesTax ? t('sales.item.withTax', { pricePaise }) : formatShortMoney(pricePaise),
     mrpPaise && t('sales.item.mrp', { mrpPaise }),
   );
+}
+
+/** Returns the price of a case, such as '₹816 a case of 96', or null if it has none. */
+export function describeCasePrice(t, offer, item) {
+  const { unitsPerCase } = offer.product;
+  const casePricePaise = item.casePricePaise ?? offer.casePricePaise;
+  return casePricePaise === null ? null : t('sales.item.perCase', { casePricePaise, unitsPerCase });
 }
 
 /** Returns what the next scheme step takes and gives: 'Buy 12, get 1 free' or '2 more for 1 free'. */
