@@ -17,6 +17,7 @@ import { buildCreditNoteDocument } from '../../services/documents/buildCreditNot
 import {
   describeCondition,
   describeLineQty,
+  describeReturnReason,
   describeTaxRate,
   listTotalLines,
 } from '../../services/documents/invoiceTexts.js';
@@ -62,7 +63,7 @@ export default function CreditNoteViewScreen({ navigation, route: { params } }) 
 
   const { saleId, invoiceNo, invoiceDate } = creditNote;
   const details = [
-    [t('common.reason'), creditNote.reason],
+    [t('common.reason'), describeReturnReason(t, creditNote)],
     [t('returns.takenBy'), author?.name],
   ];
   const shareCreditNote = () =>

@@ -47,6 +47,7 @@ export function ReturnBillChooser({ customerId }) {
     <EntryRow
       entity="sale"
       record={sale}
+      icon={null}
       subtitle={describeBill(t, sale)}
       onPress={() => navigation.push('NewReturn', { saleId: sale.id })}
     />

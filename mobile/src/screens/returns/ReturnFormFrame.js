@@ -1,3 +1,4 @@
+import { sumBy } from '@pheri/domain/common/lists.js';
 import { formatMoney } from '@pheri/domain/common/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -14,7 +15,8 @@ import { useNewId } from '../../hooks/useNewId.js';
 import { useSaveWithApproval } from '../../hooks/useSaveWithApproval.js';
 import { describeError } from '../../locales/describeError.js';
 
-const REASON_NAMES = ['damaged', 'expired', 'notSelling', 'wrongItem'];
+const DAMAGED_REASON_NAMES = ['damaged', 'expired'];
+const SALEABLE_REASON_NAMES = ['notSelling', 'wrongItem'];
 
 /** Replaces the form, and the choice of bill that may lie below it, with `nextRoutes`. */
 function leaveReturnScreens(navigation, nextRoutes) {
@@ -50,10 +52,13 @@ export function ReturnFormFrame({
   const inputMessage = fields.lines.length === 0 ? t('returns.noQuantity') : validationMessage;
 
   function askReturnReason() {
-    const usualReasons = REASON_NAMES.map((name) => t(`returns.reasons.${name}`));
+    const saleableQty = sumBy(fields.lines, (line) => (line.isSaleable ? line.qty : 0));
+    const damagedQty = sumBy(fields.lines, (line) => line.qty) - saleableQty;
+    const reasonNames = damagedQty > 0 ? DAMAGED_REASON_NAMES : SALEABLE_REASON_NAMES;
+    const usualReasons = reasonNames.map((name) => t(`returns.reasons.${name}`));
     return askReason({
       title: t('returns.confirmTitle', { totalPaise }),
-      message: t('returns.confirmMessage'),
+      message: t('returns.confirmMessage', { saleableQty, damagedQty }),
       confirmLabel: t('returns.confirm'),
       suggestions: [...new Set([lastReason, ...usualReasons])].filter(Boolean),
     });

@@ -2,7 +2,12 @@ import { hasPendingNumber } from '@pheri/domain/business/documentNumbers.js';
 import { formatMoney, prorateAmount } from '@pheri/domain/common/money.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { buildGstDocument } from './buildGstDocument.js';
-import { describeCondition, describeLineQty, describeTaxRate } from './invoiceTexts.js';
+import {
+  describeCondition,
+  describeLineQty,
+  describeReturnReason,
+  describeTaxRate,
+} from './invoiceTexts.js';
 
 /** Formats the taxable value of one piece, which is net of the invoice's discounts and free goods. */
 function formatNetRate(line) {
@@ -64,7 +69,7 @@ export function buildCreditNoteDocument(t, { creditNote, paperSize }) {
     details: [
       [t('documents.originalInvoiceNo'), creditNote.invoiceNo],
       [t('documents.originalInvoiceDate'), invoiceDate && t('format.date', { value: invoiceDate })],
-      [t('common.reason'), creditNote.reason],
+      [t('common.reason'), describeReturnReason(t, creditNote)],
     ],
     table: buildTable(t, creditNote.lines),
     rollLines: creditNote.lines.map((line) => buildRollLine(t, line)),

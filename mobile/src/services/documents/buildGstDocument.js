@@ -48,6 +48,11 @@ function estimateRollLengthMm({ texts, rowCount, upiQrCode, stamp }) {
   );
 }
 
+/** Prints the number at the foot of each page. It holds only letters, digits, '-' and '/'. */
+function buildFooterStyles({ creditNoteNo, invoiceNo }) {
+  return `@page { @bottom-left { content: '${creditNoteNo ?? invoiceNo}'; font: 8pt sans-serif; } }`;
+}
+
 function getSupplier(record) {
   return {
     name: record.supplierName,
@@ -165,7 +170,7 @@ export function buildGstDocument(t, record, content) {
     title,
     body,
     paperSize,
-    styles: SIGNATURE_STYLES + (isRoll ? ROLL_STYLES : A4_STYLES),
+    styles: SIGNATURE_STYLES + (isRoll ? ROLL_STYLES : A4_STYLES + buildFooterStyles(record)),
     rollLengthMm: estimateRollLengthMm({ texts, rowCount, upiQrCode, stamp }),
   };
 }

@@ -1,4 +1,5 @@
 import { formatMoney } from '@pheri/domain/common/money.js';
+import { REFUSAL_REASON } from '@pheri/domain/sales/deliverSale.js';
 import { calculateGstBreakdown } from '@pheri/domain/sales/gstBreakdown.js';
 import { summarizeSettlement } from '@pheri/domain/sales/summarizeSettlement.js';
 
@@ -33,6 +34,10 @@ export function describeTaxRate(t, { taxRateBp, priceIncludesTax }) {
 
 export function describeCondition(t, { isSaleable }) {
   return isSaleable ? t('returns.conditions.saleable') : t('returns.conditions.damaged');
+}
+
+export function describeReturnReason(t, { reason }) {
+  return reason === REFUSAL_REASON ? t('returns.refusedAtDelivery') : reason;
 }
 
 /** Returns the `{ label, field }` of each tax that applies to a GST `breakdown`. */

@@ -2,6 +2,10 @@ import { STATE_NAMES } from '@pheri/domain/common/states.js';
 import { drawUpiQrCode } from './drawUpiQrCode.js';
 import { html } from './html.js';
 
+// Android repeats a <thead> on every page, and iOS does not. There the header shows again after
+// this many rows, which is fewer than a page usually holds.
+const IOS_HEADER_INTERVAL = 20;
+
 /** Returns 'Maharashtra (27)' for '27', and null for null. */
 export function describeState(stateCode) {
   return stateCode && `${STATE_NAMES[stateCode]} (${stateCode})`;
@@ -47,21 +51,32 @@ export function renderTable({ columns, rows, totals }) {
   const cellClasses = columns.map(getCellClass);
   const renderCells = (cells) =>
     cells.map((cell, index) => html`<td class="${cellClasses[index]}">${cell}</td>`);
+  const headerCells = columns.map(
+    ({ label }, index) => html`<th class="${cellClasses[index]}">${label}</th>`,
+  );
+
+  function renderRow(cells, index) {
+    const repeatsHeader = index > 0 && index % IOS_HEADER_INTERVAL === 0;
+    return [
+      repeatsHeader &&
+        html`<tr class="ios-header">
+          ${headerCells}
+        </tr>`,
+      html`<tr>
+        ${renderCells(cells)}
+      </tr>`,
+    ];
+  }
 
   // The totals are not a <tfoot>, which would repeat on every page.
   return html`<table class="grid">
     <thead>
       <tr>
-        ${columns.map(({ label }, index) => html`<th class="${cellClasses[index]}">${label}</th>`)}
+        ${headerCells}
       </tr>
     </thead>
     <tbody>
-      ${rows.map(
-        (cells) =>
-          html`<tr>
-            ${renderCells(cells)}
-          </tr>`,
-      )}
+      ${rows.map(renderRow)}
       ${
         totals &&
         html`<tr class="total">

@@ -19,6 +19,7 @@ const BASE_STYLES = `
   .multiline { white-space: pre-line; }
   .total { font-weight: 700; }
   .upi svg { display: block; }
+  @supports not (-webkit-touch-callout: none) { .ios-header { display: none; } }
 `;
 
 export const A4_STYLES = `${BASE_STYLES}
