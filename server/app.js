@@ -10,6 +10,7 @@ import { createAuthRouter } from './routes/auth.js';
 import { createExportsRouter } from './routes/exports.js';
 import { createHealthRouter } from './routes/health.js';
 import { createMediaRouter } from './routes/media.js';
+import { createOverviewRouter } from './routes/overview.js';
 import { createRecordsRouter } from './routes/records.js';
 import { createReportsRouter } from './routes/reports.js';
 import { createSyncRouter } from './routes/sync.js';
@@ -43,6 +44,7 @@ export function createApp({ config, database, logger, limits, getNow = getSystem
   app.use(createUsersRouter(dependencies));
   app.use(createMediaRouter(dependencies));
   app.use(createRecordsRouter(dependencies));
+  app.use(createOverviewRouter(dependencies));
   app.use(createReportsRouter(dependencies));
   app.use(createExportsRouter(dependencies));
 

@@ -13,22 +13,20 @@ export function sumCountedCashPaise({ noteCounts, coinsPaise }) {
 }
 
 /**
- * Returns the expected cash that the server will arrive at once it has the phone's `outbox`. An
- * entry that the phone refused adds its cash, and a review item that is sent again no longer counts.
+ * Returns `dayBook.expectedCashPaise` as it will be once the phone has synced: plus the cash of the
+ * `reviewEntries` that are unsent, and without that of those which an edited entry replaces.
  */
-export function calculateExpectedCashPaise(dayBook, { outbox, openReviewItems }) {
-  const creations = outbox.filter(({ item }) => item.op === 'create');
-  const recordIds = new Set(creations.map(({ item }) => item.payload.id));
-  const refused = creations
-    .filter(({ status }) => status === 'refused')
-    .map(({ summary }) => summary);
-  const replaced = openReviewItems.filter(
-    ({ op, recordId }) => op === 'create' && recordIds.has(recordId),
-  );
-
+export function calculateExpectedCashPaise(dayBook, reviewEntries) {
+  const unsentEntries = reviewEntries.filter((entry) => entry.isUnsent);
+  const replacedEntries = reviewEntries.filter((entry) => entry.queuedAction === 'edit');
   const getCashPaise = ({ dayBookId, paymentMode, receivedPaise }) =>
     dayBookId === dayBook.id && paymentMode === 'cash' ? receivedPaise : 0;
-  return dayBook.expectedCashPaise + sumBy(refused, getCashPaise) - sumBy(replaced, getCashPaise);
+
+  return (
+    dayBook.expectedCashPaise +
+    sumBy(unsentEntries, getCashPaise) -
+    sumBy(replacedEntries, getCashPaise)
+  );
 }
 
 /** Returns the cash and trade discounts on the `sales` that are not cancelled. */

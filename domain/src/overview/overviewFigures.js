@@ -50,3 +50,17 @@ export function countCheckIns({ users, dayBooks, checks }) {
     unverifiedCount: checkIns.filter((check) => !check.verified).length,
   };
 }
+
+/** Totals the cash of closed `dayBooks` that is not received yet, and the differences in the rest. */
+export function summarizeUnsettledCash(dayBooks) {
+  const totals = { unreceivedPaise: 0, shortPaise: 0, extraPaise: 0 };
+  for (const { expectedCashPaise, receivedCashPaise } of dayBooks) {
+    if (receivedCashPaise === null) {
+      totals.unreceivedPaise += expectedCashPaise;
+    } else {
+      totals.shortPaise += Math.max(0, expectedCashPaise - receivedCashPaise);
+      totals.extraPaise += Math.max(0, receivedCashPaise - expectedCashPaise);
+    }
+  }
+  return totals;
+}

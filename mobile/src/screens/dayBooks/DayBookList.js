@@ -1,6 +1,5 @@
 import { addDays } from '@pheri/domain/common/indiaDate.js';
 import { sortBy } from '@pheri/domain/common/lists.js';
-import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { hasUnsettledCash, isLeftOpen } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { summarizeEntries } from '@pheri/domain/dayBooks/summarizeEntries.js';
 import { canManage } from '@pheri/domain/users/roles.js';
@@ -31,7 +30,7 @@ function DayBookRow({ dayBook, today }) {
   const amounts = joinDetails(
     isCached && salesPaise > 0 && t('dayBooks.stop.sold', { amountPaise: salesPaise }),
     dayBook.expectedCashPaise > 0 &&
-      `${t('entries.paymentModes.cash')} ${formatShortMoney(dayBook.expectedCashPaise)}`,
+      t('dayBooks.totals.cash', { amountPaise: dayBook.expectedCashPaise }),
   );
   const assignment = joinDetails(
     canManage(user) && employee?.name,

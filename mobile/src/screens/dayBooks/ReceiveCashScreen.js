@@ -1,4 +1,5 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
+import { calculateExpectedCashPaise } from '@pheri/domain/dayBooks/closingAmounts.js';
 import { receiveCashSchema } from '@pheri/domain/dayBooks/dayBookSchemas.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
@@ -12,19 +13,19 @@ import { SummaryLine } from '../../components/SummaryLine.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useRecord } from '../../hooks/storeHooks.js';
+import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { ClosingCount } from './ClosingCard.js';
 import { DayBookLoader } from './DayBookLoader.js';
 import { describeCashDifference } from './describeCashDifference.js';
-import { useExpectedCashPaise } from './useExpectedCashPaise.js';
 
 function ReceiveCashForm({ dayBook }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useClient();
   const employee = useRecord('user', dayBook.employeeId);
-  const expectedCashPaise = useExpectedCashPaise(dayBook);
+  const expectedCashPaise = calculateExpectedCashPaise(dayBook, useReviewEntries());
   const form = useSchemaForm(receiveCashSchema, {
     id: dayBook.id,
     receivedCashPaise: dayBook.receivedCashPaise ?? dayBook.countedCashPaise,

@@ -1,16 +1,16 @@
+import { calculateExpectedCashPaise } from '@pheri/domain/dayBooks/closingAmounts.js';
 import { useMemo } from 'react';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { listEntryRows } from './EntryList.js';
 import { useDayBookEntries } from './useDayBookEntries.js';
-import { useExpectedCashPaise } from './useExpectedCashPaise.js';
 import { useStops } from './useStops.js';
 
 /** Returns everything that the screens of one day book show. */
 export function useDayBookDetails(dayBook) {
   const { entries, isComplete, query } = useDayBookEntries(dayBook);
   const progress = useStops(dayBook, entries);
-  const expectedCashPaise = useExpectedCashPaise(dayBook);
   const allReviewEntries = useReviewEntries();
+  const expectedCashPaise = calculateExpectedCashPaise(dayBook, allReviewEntries);
   const reviewEntries = useMemo(
     () =>
       allReviewEntries.filter(
