@@ -71,6 +71,11 @@ const DATE_RANGE = { from: '2027-01-01', to: '2027-01-31' };
 
 const QUERY_ENDPOINTS = {
   '/sync/pull': { since: '' },
+  '/reports/daily-sales': { ...DATE_RANGE, routeId: ids.route, employeeId: staff.user.id },
+  '/reports/outstanding': DATE_RANGE,
+  '/exports/tally': { ...DATE_RANGE, withOpeningBalances: 'true' },
+  '/exports/gstr1': { month: '2027-01' },
+  '/exports/gstr1/issues': { month: '2027-01' },
   '/records/sale': {
     ...DATE_RANGE,
     customerId: ids.customer,
@@ -88,7 +93,13 @@ for (const [path, parameters] of Object.entries(QUERY_ENDPOINTS)) {
     ));
 }
 
-for (const path of ['/media/:value', '/records/:value', '/records/sale/:value']) {
+for (const path of [
+  '/media/:value',
+  '/records/:value',
+  '/records/sale/:value',
+  '/records/product/:value/transactions',
+  '/reports/:value',
+]) {
   test(`GET ${path} survives bad path parameters`, () =>
     checkResponses(fc.string({ unit: 'binary' }), (value) =>
       admin.agent.get(path.replace(':value', encodeURIComponent(value))),
@@ -137,6 +148,15 @@ const MALFORMED_REQUESTS = {
 for (const [description, sendRequest] of Object.entries(MALFORMED_REQUESTS)) {
   test(`${description} answers 400`, async () => {
     await sendRequest(admin.agent).expect(400, /INVALID_PAYLOAD/);
+  });
+}
+
+for (const path of ['/reports/daily-sales', '/exports/tally']) {
+  test(`GET ${path} covers 366 days and names the limit at 367`, async () => {
+    const getRange = (to) => admin.agent.get(path).query({ from: '2027-01-01', to });
+
+    await getRange('2028-01-01').expect(200);
+    await getRange('2028-01-02').expect(400, /366 days/);
   });
 }
 

@@ -73,6 +73,8 @@ const ENDPOINTS = {
     { ...MEMBERS, manager: 403, staff: 403 },
     ({ agent }, { ids }) => agent.get(`/records/product/${ids.product}/transactions`),
   ],
+  'GET /overview': [MANAGERS, getPath('/overview')],
+  'GET /reports/:type': [SIGNED_IN, getPath(`/reports/outstanding?${DATE_RANGE}`)],
   'GET /exports/tally': [MANAGERS, getPath(`/exports/tally?${DATE_RANGE}`)],
   'GET /exports/gstr1': [MANAGERS, getPath('/exports/gstr1?month=2027-01')],
   'GET /exports/gstr1/issues': [MANAGERS, getPath('/exports/gstr1/issues?month=2027-01')],
