@@ -37,6 +37,7 @@ export async function buildLine(demo, { dayBook, shop }, product, { qty, isCase 
     productId,
     qty,
     isCase,
+    unitsPerCase,
     taxRateBp,
     priceIncludesTax,
     unitPricePaise: getUnitPricePaise(product, priceListId, isCase),
