@@ -50,7 +50,12 @@ function addSheet(workbook, sheetName, { business, range }) {
 function writeRows(sheet, rows) {
   const columns = SHEET_LAYOUTS[sheet.name];
   for (const row of rows.takeRows(sheet.name)) {
-    sheet.addRow(columns.map((column) => column.getValue(row))).commit();
+    const sheetRow = sheet.addRow(columns.map((column) => column.getValue(row)));
+    // exceljs serializes each distinct style object, so the cells of a column share one.
+    sheetRow.eachCell({ includeEmpty: true }, (cell, columnNumber) => {
+      cell.style = sheet.getColumn(columnNumber).style;
+    });
+    sheetRow.commit();
   }
 }
 
