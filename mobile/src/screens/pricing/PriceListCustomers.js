@@ -11,6 +11,7 @@ import { RecordSelectSheet } from '../../components/RecordSelectSheet.js';
 import { SearchField } from '../../components/SearchField.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
+import { useDialogs } from '../../context/DialogContext.js';
 import { useRecords, useTable } from '../../hooks/storeHooks.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useSearch } from '../../hooks/useSearch.js';
@@ -38,6 +39,7 @@ function OtherCustomersSheet({ priceListId, ...sheetProps }) {
 export function PriceListCustomers({ priceListId, customers, header }) {
   const { t } = useTranslation();
   const { store } = useClient();
+  const { askConfirmation } = useDialogs();
   const routeTable = useTable('route');
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
@@ -51,8 +53,13 @@ export function PriceListCustomers({ priceListId, customers, header }) {
   });
 
   async function removeCustomer({ id, name }) {
+    const isConfirmed = await askConfirmation({
+      title: t('pricing.lists.removeTitle', { name }),
+      message: t('pricing.lists.removeHint'),
+      confirmLabel: t('common.remove'),
+    });
+    if (!isConfirmed) return;
     await store.saveItem({ entity: 'customer', op: 'update', payload: { id, priceListId: null } });
-    showToast(t('pricing.lists.shopRemoved', { name }));
   }
 
   const renderRow = (customer) => (

@@ -26,7 +26,13 @@ export function NameSheet({ entity, record, title, onSaved, onClose }) {
   }
 
   return (
-    <FormSheet title={title} form={form} onSubmit={saveName} onClose={onClose}>
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={record ? t('common.save') : t('common.add')}
+      onSubmit={saveName}
+      onClose={onClose}
+    >
       <BoundField name="name" label={t('common.name')} autoCapitalize="words" autoFocus />
     </FormSheet>
   );

@@ -15,7 +15,7 @@ import { useClient } from '../../context/ClientContext.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useActiveProducts, useProductSearch, useRecordOptions } from '../products/catalogHooks.js';
+import { useProductSearch, useRecordOptions, useSortedRecords } from '../products/catalogHooks.js';
 import { ReceiptConfirmationSheet, receiptNoteSchema } from './ReceiptConfirmationSheet.js';
 import { ReceiptRow } from './ReceiptRow.js';
 import { useReceiptLines } from './useReceiptLines.js';
@@ -24,7 +24,7 @@ function ReceiptProductList({ receipt, onCreateProduct }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
-  const products = useActiveProducts();
+  const products = useSortedRecords('product');
   const filteredProducts = useMemo(() => filterProducts(products, filter), [products, filter]);
   const matches = useProductSearch(
     filter === 'added' ? receipt.addedProducts : filteredProducts,

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../components/ToastHost.js';
 import { useTable } from '../../hooks/storeHooks.js';
 
-/** Holds the `quantities` of a stock receipt by product id. `addedProducts` is newest first. */
+/**
+ * Holds the `quantities` of a stock receipt by product id. `addedProducts` is newest first, and
+ * `lines` is in the order of entry.
+ */
 export function useReceiptLines() {
   const { t } = useTranslation();
   const productTable = useTable('product');
@@ -19,7 +22,8 @@ export function useReceiptLines() {
       productId: id,
       qty: countPieces(quantities.get(id), unitsPerCase),
     }))
-    .filter((line) => line.qty > 0);
+    .filter((line) => line.qty > 0)
+    .reverse();
 
   function setQuantity(productId, quantity) {
     setQuantities((previous) => new Map(previous).set(productId, quantity));
