@@ -7,6 +7,14 @@ const EDITABLE_ENTITIES = ['sale', 'collection', 'creditNote'];
 // These refuse the author's role, so only an approval changes the outcome.
 const REQUEST_CODES = ['CANCELLATION_NOT_ALLOWED', 'CREDIT_LIMIT_CHANGE_NOT_ALLOWED'];
 
+// Approvals whose effect needs explaining.
+const APPROVAL_ADVICE = {
+  CANCELLATION_NOT_ALLOWED: 'approveCancellation',
+  COLLECTION_EXCEEDS_BALANCE: 'approveAdvance',
+  CREDIT_LIMIT_CHANGE_NOT_ALLOWED: 'approveCreditLimit',
+  INSUFFICIENT_STOCK: 'approveNegativeStock',
+};
+
 function isMalformed({ code, details }) {
   return code === 'INVALID_PAYLOAD' && !details.cause;
 }
@@ -41,13 +49,13 @@ export function listReviewActions(user, reviewItem) {
     return canManage(user) ? ['chooseDayBook', 'discard', 'retry'] : ['retry', 'discard'];
   }
 
-  const corrections = [
-    !REQUEST_CODES.includes(code) && 'retry',
-    code === 'INSUFFICIENT_STOCK' && canManage(user) && 'adjustStock',
-    canEdit(user, reviewItem) && 'edit',
-  ].filter(Boolean);
-  if (canOverride(user.role, code)) return ['approve', 'discard', ...corrections];
-  return [...corrections, 'discard'];
+  const retry = !REQUEST_CODES.includes(code) && 'retry';
+  const adjustStock = code === 'INSUFFICIENT_STOCK' && canManage(user) && 'adjustStock';
+  const edit = canEdit(user, reviewItem) && 'edit';
+  const actions = canOverride(user.role, code)
+    ? ['approve', adjustStock, 'discard', retry, edit]
+    : [retry, adjustStock, edit, 'discard'];
+  return actions.filter(Boolean);
 }
 
 /** Returns the name of the next step that `user` should take on an open `reviewItem`. */
@@ -56,13 +64,8 @@ export function getReviewAdvice(user, reviewItem) {
   if (isMalformed(reviewItem)) return 'enterAgain';
   if (isDuplicate(reviewItem)) return 'discardDuplicate';
   if (isDayBookMissing(reviewItem)) return canManage(user) ? 'chooseDayBook' : 'askForDayBook';
-  if (code === 'INSUFFICIENT_STOCK') {
-    if (canOverride(user.role, code)) return 'approveNegativeStock';
-    return canManage(user) ? 'adjustStock' : 'askForStock';
-  }
-  if (canOverride(user.role, code)) {
-    return code === 'COLLECTION_EXCEEDS_BALANCE' ? 'approveAdvance' : 'approve';
-  }
+  if (canOverride(user.role, code)) return APPROVAL_ADVICE[code] ?? 'approve';
+  if (code === 'INSUFFICIENT_STOCK') return canManage(user) ? 'adjustStock' : 'askForStock';
   if (canOverride('manager', code)) return 'askManager';
   return canOverride('admin', code) ? 'askAdmin' : 'retry';
 }

@@ -28,6 +28,11 @@ const ACTION_CASES = [
   ['manager', 'a sale over the credit limit', ['approve', 'discard', 'retry', 'edit']],
   ['staff', 'a sale with insufficient stock', ['retry', 'edit', 'discard']],
   ['manager', 'a sale with insufficient stock', ['retry', 'adjustStock', 'edit', 'discard']],
+  [
+    'admin',
+    'a sale with insufficient stock',
+    ['approve', 'adjustStock', 'discard', 'retry', 'edit'],
+  ],
   ['manager', 'a sale in a closed day book', ['retry', 'discard']],
   ['admin', 'a sale in a closed day book', ['approve', 'discard', 'retry', 'edit']],
   ['staff', 'a sale in a deleted day book', ['retry', 'discard']],

@@ -38,8 +38,8 @@ export function NotificationBell() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: SPACING.tiny,
-    right: SPACING.tiny,
+    top: 0,
+    right: 0,
     minWidth: 18,
     minHeight: 18,
     justifyContent: 'center',

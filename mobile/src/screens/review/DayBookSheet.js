@@ -38,7 +38,9 @@ export function DayBookSheet({ authorId, onSelect, onClose }) {
       title={dayBook.routeName}
       subtitle={users.getRecord(dayBook.employeeId)?.name}
       value={t('format.dayDate', { value: dayBook.date })}
-      onPress={() => onSelect(dayBook)}
+      onPress={() => {
+        onSelect(dayBook);
+      }}
     />
   );
 

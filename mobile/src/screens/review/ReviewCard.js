@@ -6,6 +6,7 @@ import { Row } from '../../components/Flex.js';
 import { Panel } from '../../components/Panel.js';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { ReviewActionButton } from './ReviewActionButton.js';
+import { ReviewFields } from './ReviewFields.js';
 import { ReviewHeading } from './ReviewHeading.js';
 import { getReviewTone, ReviewStatus } from './ReviewStatus.js';
 import { useReviewActions } from './useReviewActions.js';
@@ -27,7 +28,9 @@ export function ReviewCard({ entry }) {
           <AppIcon name="chevron-right" />
         </ReviewHeading>
       </Pressable>
-      <ReviewStatus entry={entry} />
+      <ReviewStatus entry={entry}>
+        {entry.op === 'update' && <ReviewFields entry={entry} />}
+      </ReviewStatus>
       {mainActions.length > 0 && (
         // The key resets the buttons' state when the list recycles this card.
         <Row key={entry.id} align="stretch">

@@ -1,4 +1,3 @@
-import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { readItemDetails } from '@pheri/domain/review/readItemDetails.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -6,39 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/EntryRow.js';
 import { ListRow } from '../../components/ListRow.js';
 import { MediaImage } from '../../components/MediaImage.js';
-import { Panel } from '../../components/Panel.js';
 import { RowGroup } from '../../components/RowGroup.js';
-import { SummaryLine } from '../../components/SummaryLine.js';
-import { SPACING } from '../../constants/theme.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { ReviewFields } from './ReviewFields.js';
 import { ReviewLines } from './ReviewLines.js';
-
-// For these entities `reason` is the user's own text. For others it is a code.
-const FREE_TEXT_REASON_ENTITIES = ['sale', 'collection', 'creditNote'];
-
-const formatAmount = (amountPaise) => amountPaise !== null && formatShortMoney(amountPaise);
-
-/** Returns `[labelKey, text]` for each field that the entry has. */
-function listFieldTexts(t, entity, details) {
-  const { type, date, qtyDelta, discountPaise, creditLimitPaise } = details;
-  return Object.entries({
-    type: type && t(`entries.saleTypes.${type}`),
-    date: date && t('format.date', { value: date }),
-    sku: details.sku,
-    phone: details.phone,
-    stockChange: qtyDelta && String(qtyDelta),
-    price: formatAmount(details.pricePaise),
-    discount: discountPaise && formatAmount(discountPaise),
-    creditLimit: creditLimitPaise === 0 ? t('common.none') : formatAmount(creditLimitPaise),
-    countedCash: formatAmount(details.countedCashPaise),
-    receivedCash: formatAmount(details.receivedCashPaise),
-    reference: details.reference ?? details.paymentReference,
-    reason: FREE_TEXT_REASON_ENTITIES.includes(entity) && details.reason,
-    note: details.note ?? details.notes,
-  }).filter(([, text]) => text);
-}
 
 function CustomerRow({ customer }) {
   const { t } = useTranslation();
@@ -65,7 +37,6 @@ export function ReviewDetails({ entry }) {
   const isSaleUpdate = entry.entity === 'sale' && entry.op === 'update';
   const { record: sale } = useRecordOrFetch('sale', isSaleUpdate ? entry.recordId : details.saleId);
   const customer = useRecord('customer', entry.customerId ?? entry.recordId);
-  const fieldTexts = listFieldTexts(t, entry.entity, details);
 
   return (
     <>
@@ -75,13 +46,7 @@ export function ReviewDetails({ entry }) {
       </RowGroup>
       <ReviewLines title={t('review.items')} lines={details.lines} sale={sale} />
       <ReviewLines title={t('review.refusedItems')} lines={details.refusedLines} sale={sale} />
-      {fieldTexts.length > 0 && (
-        <Panel isTinted gap={SPACING.small}>
-          {fieldTexts.map(([key, text]) => (
-            <SummaryLine key={key} label={t(`review.fields.${key}`)} value={text} />
-          ))}
-        </Panel>
-      )}
+      <ReviewFields entry={entry} />
       <MediaImage kind="signature" mediaKey={details.signatureKey} label={t('review.signature')} />
       <MediaImage
         kind="receipt"

@@ -62,7 +62,7 @@ function DecidedStatus({ entry }) {
 }
 
 /** Why `entry` was refused, the money received with it, and what happens or happened next. */
-export function ReviewStatus({ entry }) {
+export function ReviewStatus({ entry, children }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   if (entry.status !== 'open') return <DecidedStatus entry={entry} />;
@@ -75,6 +75,7 @@ export function ReviewStatus({ entry }) {
         message={describeError(t, entry)}
       />
       <ReceivedLine entry={entry} />
+      {children}
       {isAwaitingDecision(entry) ? (
         <AppText variant="caption" tone="muted">
           {t(`review.advice.${getReviewAdvice(user, entry)}`)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
 import { describeError } from '../../locales/describeError.js';
@@ -15,13 +16,17 @@ function getEditDestination({ id: reviewItemId, entity, payload }) {
 export function useReviewDecisions(entry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { store } = useClient();
+  const { store, syncEngine } = useClient();
   const { askReason } = useDialogs();
   const listSuggestions = (key) => Object.values(t(key, { returnObjects: true }));
 
-  function saveDecision(fields) {
+  /** Queues a decision, and confirms it if the server applies it at once. */
+  async function saveDecision(fields) {
     const payload = { id: entry.id, ...fields };
-    return store.saveItem({ entity: 'reviewItem', op: 'update', payload });
+    await store.saveItem({ entity: 'reviewItem', op: 'update', payload });
+    await syncEngine.runSync();
+    const status = store.getState().tables.reviewItem.getRecord(entry.id)?.status;
+    if (status === payload.status) showToast(t(`review.done.${status}`));
   }
 
   async function approveEntry() {
