@@ -65,16 +65,13 @@ export function ClosingCard({ dayBook, expectedCashPaise }) {
       title={t('dayBooks.closedTitle')}
       description={joinDetails(
         t('format.dateAndTime', { value: dayBook.closedAt }),
+        receiver && t('dayBooks.cash.receivedBy', { name: receiver.name }),
         pendingEntry && t('sync.waiting'),
       )}
     >
       <ClosingCount dayBook={dayBook} expectedCashPaise={expectedCashPaise} />
       <CashLine
-        label={
-          receiver
-            ? t('dayBooks.cash.receivedBy', { name: receiver.name })
-            : t('dayBooks.cash.received')
-        }
+        label={t('dayBooks.cash.received')}
         amountPaise={dayBook.receivedCashPaise}
         expectedPaise={expectedCashPaise}
         emptyText={t('dayBooks.cash.notReceived')}

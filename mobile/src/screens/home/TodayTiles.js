@@ -14,12 +14,20 @@ function getSalesCaption(t, { saleCount, changePercent, date }) {
     : { caption: t('home.tiles.decrease', params), captionTone: 'warning' };
 }
 
+function describeCollections(t, { receivedPaise, cashPaise, upiPaise }) {
+  const cash = t('dayBooks.totals.cash', { amountPaise: cashPaise });
+  const amountPaise = receivedPaise - cashPaise;
+  if (amountPaise === 0) return cash;
+  if (amountPaise === upiPaise) return joinDetails(cash, t('dayBooks.totals.upi', { amountPaise }));
+  return joinDetails(cash, t('dayBooks.totals.other', { amountPaise }));
+}
+
 /** The Sales and Collections tiles. `changePercent` compares the sales with a week ago. */
 export function TodayTiles({ summary, changePercent = null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { saleCount, salesPaise, receivedPaise, cashPaise, upiPaise } = summary;
+  const { saleCount, salesPaise, receivedPaise } = summary;
   const openReport = (type) => navigation.navigate('Reports', { type, from: today, to: today });
 
   return (
@@ -34,10 +42,7 @@ export function TodayTiles({ summary, changePercent = null }) {
         edge="success"
         label={t('dayBooks.totals.collections')}
         value={formatShortMoney(receivedPaise)}
-        caption={joinDetails(
-          t('dayBooks.totals.cash', { amountPaise: cashPaise }),
-          upiPaise !== 0 && t('dayBooks.totals.upi', { amountPaise: upiPaise }),
-        )}
+        caption={describeCollections(t, summary)}
         onPress={() => openReport('collections')}
       />
     </>
