@@ -52,3 +52,8 @@ export function buildEmployeeReport({ entrySums, attendanceSums, users }, { rout
     namedRecords: users,
   });
 }
+
+/** Formats a share to the nearest percent: 5862 gives '59%'. */
+export function formatWholePercent(basisPoints) {
+  return `${Math.round(basisPoints / 100)}%`;
+}

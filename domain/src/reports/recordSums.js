@@ -34,6 +34,7 @@ export function listSaleSums({ sales, creditNotes }, filter) {
     buildSums(sale, {
       saleCount: 1,
       marketOrderCount: sale.type === 'market_order' ? 1 : 0,
+      marketOrderPaise: sale.type === 'market_order' ? sale.totalPaise : 0,
       totalPaise: sale.totalPaise,
     }),
   );

@@ -1,6 +1,13 @@
+import { roundToRupee } from '../common/money.js';
 import { sortLargestFirst, sortNewestFirst, sumFields, sumRowsByKey } from './rowSums.js';
 
-const DAILY_FIELDS = ['saleCount', 'marketOrderCount', 'totalPaise', 'returnPaise'];
+const DAILY_FIELDS = [
+  'saleCount',
+  'marketOrderCount',
+  'marketOrderPaise',
+  'totalPaise',
+  'returnPaise',
+];
 const PRODUCT_FIELDS = ['soldQty', 'freeQty', 'returnedQty', 'totalPaise', 'returnPaise'];
 
 export function addNetAmount(sums) {
@@ -8,7 +15,11 @@ export function addNetAmount(sums) {
 }
 
 function completeDailySums(sums) {
-  return { ...addNetAmount(sums), marketOnlyCount: sums.saleCount - sums.marketOrderCount };
+  return {
+    ...addNetAmount(sums),
+    marketOnlyCount: sums.saleCount - sums.marketOrderCount,
+    marketOnlyPaise: sums.totalPaise - sums.marketOrderPaise,
+  };
 }
 
 /** Returns a row for each `date` in `partialSums`. A return counts on its credit note's date. */
@@ -31,4 +42,9 @@ export function buildProductSalesReport(partialSums, products) {
     rows: sortLargestFirst(rows, 'totalPaise', 'productId'),
     totals: addNetAmount(sumFields(rows, PRODUCT_FIELDS)),
   };
+}
+
+/** Returns the mean invoice total of a report's sums, to the rupee. */
+export function calculateAverageSalePaise({ totalPaise, saleCount }) {
+  return saleCount === 0 ? 0 : roundToRupee(totalPaise / saleCount);
 }

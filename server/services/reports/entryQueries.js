@@ -1,10 +1,20 @@
+// Left to choose, the optimizer may read a long range through an index that does not cover it.
+const DATE_INDEXES = {
+  sales: 'for_reports',
+  collections: 'for_reports',
+  visits: 'for_reports',
+  credit_notes: 'by_date',
+  attendance: 'by_date',
+};
+
 /** Starts a query on the rows of `table`, aliased `entry`, that match the scope's filter. */
 export function queryEntries(
   { connection, businessId, filter },
   table,
-  { dateColumn = 'date', employeeColumn = 'employee_id' } = {},
+  { dateColumn = 'date', employeeColumn = 'employee_id', index = DATE_INDEXES[table] } = {},
 ) {
-  const query = connection({ entry: table })
+  const query = connection
+    .fromRaw('?? AS entry FORCE INDEX (??)', [table, index])
     .where('entry.business_id', businessId)
     .whereBetween(`entry.${dateColumn}`, [filter.from, filter.to]);
   if (filter.routeId) query.where('entry.route_id', filter.routeId);
@@ -18,14 +28,21 @@ export function queryCountedSales(scope) {
 
 /** A refund counts on the date of the cancellation, for the employee who paid it. */
 export function queryRefunds(scope) {
-  const columns = { dateColumn: 'cancelled_date', employeeColumn: 'refund_employee_id' };
-  return queryEntries(scope, 'sales', columns)
+  const options = {
+    dateColumn: 'cancelled_date',
+    employeeColumn: 'refund_employee_id',
+    index: 'by_status',
+  };
+  return queryEntries(scope, 'sales', options)
     .where('status', 'cancelled')
     .where('refunded_paise', '>', 0);
 }
 
 export function queryReversals(scope) {
-  return queryEntries(scope, 'collections', { dateColumn: 'reversed_date' });
+  return queryEntries(scope, 'collections', {
+    dateColumn: 'reversed_date',
+    index: 'by_reversed_date',
+  });
 }
 
 /**

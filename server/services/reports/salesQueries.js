@@ -12,6 +12,7 @@ export async function readDailySales(scope) {
   const saleSums = await selectSums(scope, queryCountedSales(scope), keys, {
     saleCount: 'COUNT(*)',
     marketOrderCount: "SUM(type = 'market_order')",
+    marketOrderPaise: "SUM(IF(type = 'market_order', total_paise, 0))",
     totalPaise: 'SUM(total_paise)',
   });
   const returnSums = await selectSums(scope, queryEntries(scope, 'credit_notes'), keys, {
