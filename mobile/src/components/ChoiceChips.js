@@ -1,7 +1,10 @@
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../constants/theme.js';
 import { AppText } from './AppText.js';
+
+const SELECTED_CHIP_INSET = 140;
 
 function getChipColors(colors, isSelected, isOnBrand) {
   if (isOnBrand) {
@@ -14,7 +17,7 @@ function getChipColors(colors, isSelected, isOnBrand) {
     : { tone: 'text', borderColor: colors.divider };
 }
 
-function ChoiceChip({ label, isSelected, isOnBrand, onPress }) {
+function ChoiceChip({ label, isSelected, isOnBrand, onPress, onLayout }) {
   const { colors } = useTheme();
   const { tone, ...colorStyle } = getChipColors(colors, isSelected, isOnBrand);
   return (
@@ -22,6 +25,7 @@ function ChoiceChip({ label, isSelected, isOnBrand, onPress }) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.chip, colorStyle]}>
@@ -38,6 +42,16 @@ function ChoiceChip({ label, isSelected, isOnBrand, onPress }) {
  * screen, or with `wraps` continue on further lines. `isOnBrand` is for a tab's header.
  */
 export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
+  const scrollRef = useRef(null);
+  const [offsetsByValue, setOffsetsByValue] = useState({});
+  const selectedOffset = offsetsByValue[value];
+
+  // A link may select a chip that is past the edge of the screen.
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
   const chips = options.map((option) => (
     <ChoiceChip
       key={String(option.value)}
@@ -45,6 +59,9 @@ export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
       isSelected={option.value === value}
       isOnBrand={isOnBrand}
       onPress={() => onChange(option.value)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+      }
     />
   ));
 
@@ -56,6 +73,7 @@ export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
     );
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
