@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
   inputAboveUnit: { paddingBottom: 16 },
   unit: {
     position: 'absolute',
-    left: -8,
-    right: -8,
+    alignSelf: 'center',
+    width: 64,
     bottom: 4,
     fontSize: 12,
     pointerEvents: 'none',

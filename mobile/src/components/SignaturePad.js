@@ -1,5 +1,5 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -28,8 +28,11 @@ function createDrawGesture(setPath) {
     .onUpdate((point) => appendCommand(`L${formatPoint(point)}`));
 }
 
-/** `ref.current.saveSignature()` stores the drawing and resolves to its media key, or null if blank. */
-export function SignaturePad({ ref }) {
+/**
+ * `ref.current.saveSignature()` stores the drawing and resolves to its media key, or to null if the
+ * pad is blank. `onSignedChange(isSigned)` reports whether it holds a drawing.
+ */
+export function SignaturePad({ ref, onSignedChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { captureSignature } = useServices();
@@ -38,10 +41,15 @@ export function SignaturePad({ ref }) {
   const canvasRef = useRef(null);
   const [path, setPath] = useState('');
   const drawGesture = useMemo(() => createDrawGesture(setPath), []);
+  const isSigned = path !== '';
+
+  useEffect(() => {
+    onSignedChange(isSigned);
+  }, [onSignedChange, isSigned]);
 
   useImperativeHandle(ref, () => ({
     async saveSignature() {
-      if (!path) return null;
+      if (!isSigned) return null;
       return mediaStore.saveMedia('signature', await captureSignature({ viewRef, canvasRef }));
     },
   }));
@@ -52,7 +60,7 @@ export function SignaturePad({ ref }) {
         <AppText variant="label" tone="muted">
           {t('media.signature')}
         </AppText>
-        {Boolean(path) && (
+        {isSigned && (
           <AppButton mode="text" label={t('common.clear')} onPress={() => setPath('')} />
         )}
       </Row>
@@ -65,7 +73,7 @@ export function SignaturePad({ ref }) {
         >
           <View ref={viewRef} collapsable={false} style={{ backgroundColor: colors.paper }}>
             <Canvas ref={canvasRef} style={styles.canvas}>
-              {Boolean(path) && (
+              {isSigned && (
                 <Path
                   path={path}
                   color={colors.ink}

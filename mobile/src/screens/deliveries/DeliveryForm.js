@@ -21,13 +21,14 @@ export function DeliveryForm({ order }) {
   const { getNow } = useServices();
   const signatureRef = useRef(null);
   const saveWithSignature = useSaveWithSignature(signatureRef);
+  const [isSigned, setIsSigned] = useState(false);
   const [hasRefusal, setHasRefusal] = useState(false);
   const [refusals, setRefusals] = useState(() =>
     order.lines.map((_line, lineIndex) => ({ ...EMPTY_RETURN_ENTRY, lineIndex })),
   );
   const [saveError, setSaveError] = useState(null);
   const refusedLines = hasRefusal ? refusals.flatMap(splitReturnEntry) : [];
-  useDiscardGuard(refusedLines.length > 0);
+  useDiscardGuard(isSigned || refusedLines.length > 0);
 
   function changeRefusal(lineIndex, changes) {
     setRefusals((previous) =>
@@ -75,7 +76,7 @@ export function DeliveryForm({ order }) {
           order={order}
           creditPaise={priceReturn(order, refusedLines).totals.totalPaise}
         />
-        <SignaturePad ref={signatureRef} />
+        <SignaturePad ref={signatureRef} onSignedChange={setIsSigned} />
       </ScrollBody>
       <ActionBar errorMessage={saveError && describeError(t, saveError)}>
         <AppButton

@@ -18,7 +18,7 @@ export function BillTotals({ bill, prepaidPaise, note }) {
   const freeQty = sumBy(bill.lines, (line) => line.freeQty);
   const savings = joinDetails(
     tradeDiscountPaise > 0 && t('sales.payment.afterTradeDiscount', { tradeDiscountPaise }),
-    freeQty > 0 && t('sales.item.free', { freeQty }),
+    freeQty > 0 && t('sales.payment.freeGoods', { count: freeQty }),
   );
 
   return (

@@ -11,12 +11,14 @@ import { PhotoField } from '../../components/PhotoField.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
 import { SignaturePad } from '../../components/SignaturePad.js';
 import { StackScreen } from '../../components/StackScreen.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { describeError } from '../../locales/describeError.js';
 import { BalanceAfterSale } from './BalanceAfterSale.js';
 import { BillTermsAction } from './BillTermsAction.js';
 import { BillTotals } from './BillTotals.js';
 import { useDraftActions } from './draftHooks.js';
 import { PaymentFields } from './PaymentFields.js';
+import { useHasJustOpened } from './useHasJustOpened.js';
 import { useSaleTerms } from './useSaleTerms.js';
 import { useSaveSale } from './useSaveSale.js';
 
@@ -26,6 +28,9 @@ export function PaymentForm({ draft, customer, dayBookId }) {
   const signatureRef = useRef(null);
   const saveSale = useSaveSale(signatureRef);
   const referenceRef = useRef(null);
+  const hasJustOpened = useHasJustOpened();
+  const [isSigned, setIsSigned] = useState(false);
+  const runUnguarded = useDiscardGuard(isSigned);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [saveError, setSaveError] = useState(null);
 
@@ -39,13 +44,15 @@ export function PaymentForm({ draft, customer, dayBookId }) {
   const issues = listPaymentIssues(payment);
 
   async function handleSave() {
+    // Save sale appears where the Payment button was, and a double tap on that must not bill.
+    if (hasJustOpened()) return;
     setHasSubmitted(true);
     setSaveError(null);
     if (issues[0]?.path[0] === 'reference') referenceRef.current.focus();
     if (issues.length > 0) return;
     try {
       assertValidTotals({ ...bill, paidPaise: payment.paidPaise });
-      await saveSale({ draft, bill, payment, dayBookId });
+      await runUnguarded(() => saveSale({ draft, bill, payment, dayBookId }));
     } catch (error) {
       setSaveError(error);
     }
@@ -74,7 +81,7 @@ export function PaymentForm({ draft, customer, dayBookId }) {
         />
         <BalanceAfterSale payment={payment} customer={customer} />
         {/* A signature is for one total, so a new discount clears the pad. */}
-        <SignaturePad key={bill.totalPaise} ref={signatureRef} />
+        <SignaturePad key={bill.totalPaise} ref={signatureRef} onSignedChange={setIsSigned} />
         {getValidSignatureKey(draft, bill) && <Notice message={t('sales.payment.signatureKept')} />}
         {currentTotalPaise !== bill.totalPaise && (
           <Notice message={t('sales.payment.pricesChanged', { currentTotalPaise })} />

@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecordsBy } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { useActiveProducts } from '../products/catalogHooks.js';
 import { BillTermsAction } from './BillTermsAction.js';
 import { describeBalance } from './describeBalance.js';
 import { DiscardDraftButton } from './DiscardDraftButton.js';
@@ -32,7 +33,7 @@ export function SaleEditor({ title, customer, onContinue }) {
   const { t } = useTranslation();
   const { getDraft, changeDraft } = useDraftActions();
   const { getOffer, getTerms } = useSaleTerms(customer);
-  const activeProducts = useRecordsBy('product', 'active', true);
+  const activeProducts = useActiveProducts();
   const sales = useRecordsBy('sale', 'customerId', customer.id);
   const { lastSale, usualProductIds } = useMemo(() => summarizeOrderHistory(sales), [sales]);
   const [filter, setFilter] = useState(() => getInitialFilter(getDraft(), usualProductIds));

@@ -1,22 +1,16 @@
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '../../components/ActionBar.js';
-import { AppButton } from '../../components/AppButton.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { ScrollBody } from '../../components/ScrollBody.js';
+import { FormSheet } from '../../components/form/FormSheet.js';
 
-/** A sheet around `form`. Every way of closing it submits, so nothing typed is lost. */
-export function TermsSheet({ title, form, onSubmit, children }) {
+/** A FormSheet that also submits when it is closed, so nothing typed is lost. */
+export function TermsSheet({ form, onSubmit, ...sheetProps }) {
   const { t } = useTranslation();
-  const submitForm = () => form.handleSubmit(onSubmit)();
   return (
-    <BottomSheet title={title} onClose={submitForm}>
-      <FormProvider {...form}>
-        <ScrollBody>{children}</ScrollBody>
-      </FormProvider>
-      <ActionBar>
-        <AppButton fills mode="filled" label={t('common.done')} onPress={submitForm} />
-      </ActionBar>
-    </BottomSheet>
+    <FormSheet
+      form={form}
+      submitLabel={t('common.done')}
+      onSubmit={onSubmit}
+      onClose={() => form.handleSubmit(onSubmit)()}
+      {...sheetProps}
+    />
   );
 }

@@ -1,11 +1,8 @@
-import { sortByName } from '@pheri/domain/common/lists.js';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useTable } from '../../hooks/storeHooks.js';
-import { useSearch } from '../../hooks/useSearch.js';
+import { useProductSearch } from '../products/catalogHooks.js';
 import { useDraft } from './draftHooks.js';
-
-const getSearchText = ({ name, sku, barcode }) => `${name} ${sku} ${barcode ?? ''}`;
 
 /**
  * Returns the products that match `query` or, without one, `filter`: 'usual', 'all', 'added' or a
@@ -13,8 +10,7 @@ const getSearchText = ({ name, sku, barcode }) => `${name} ${sku} ${barcode ?? '
  */
 export function useFilteredProducts({ activeProducts, usualProductIds, filter, query }) {
   const productTable = useTable('product');
-  const sortedProducts = useMemo(() => sortByName(activeProducts), [activeProducts]);
-  const matches = useSearch(sortedProducts, getSearchText, query);
+  const matches = useProductSearch(activeProducts, query);
   const addedProductIds = useDraft(
     useShallow((draft) => (filter === 'added' ? Object.keys(draft.items) : null)),
   );
