@@ -22,6 +22,7 @@ const FORMATS = {
   weekday: createDateFormat('EEEE'),
   shortWeekday: createDateFormat('EEE'),
   month: createDateFormat('MMMM yyyy'),
+  shortMonth: createDateFormat('MMM'),
   time: createTimeFormat('h:mm aaa'),
   dateAndTime: createTimeFormat('d MMM yyyy, h:mm aaa'),
 };
