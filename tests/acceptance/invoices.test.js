@@ -129,6 +129,20 @@ test('an invoice older than the cache is found by its number', async () => {
   expect(await screen.findByLabelText('Total: ₹50.00')).toBeOnTheScreen();
 });
 
+test('the invoice list keeps to the employee that it is opened for', async () => {
+  const { manager, staff, otherStaff, items } = await createBusiness();
+  const employeeId = otherStaff.user.id;
+  const dayBook = await manager.applyItem(items.buildDayBook({ employeeId }));
+  await staff.applyItem(items.buildSale());
+  await otherStaff.applyItem(items.buildSale({ dayBookId: dayBook.id }));
+  const app = await launchSignedIn(manager);
+
+  await app.openScreen('Invoices', { from: dayBook.date, employeeId });
+
+  expect(await screen.findByText(/INV-00002/)).toBeOnTheScreen();
+  expect(screen.queryByText(/INV-00001/)).toBeNull();
+});
+
 test('the load sheet shows what the stock lacks for the orders of a route', async () => {
   const { staff, items, ids } = await createBusiness();
   await staff.pushItems([7, 6].map((qty) => items.buildSale({ type: 'market_order', qty })));

@@ -85,7 +85,7 @@ export function CancelSaleSheet({ sale, mode, onSaved, onClose }) {
           />
         </ScrollBody>
       </FormProvider>
-      <ActionBar errorMessage={errorMessage}>
+      <ActionBar errorMessage={!form.formState.errors.reason && errorMessage}>
         <AppButton fills label={t('common.goBack')} onPress={onClose} />
         <AppButton
           fills

@@ -73,12 +73,7 @@ function InvoiceView({ navigation, sale, isNew }) {
 
   function handleCancellationSaved() {
     setCancelMode(null);
-    if (cancelMode !== 'rebill') return;
-    navigation.replace('NewSale', {
-      rebillSaleId: saleId,
-      customerId,
-      dayBookId: actions.rebillDayBookId,
-    });
+    if (cancelMode === 'rebill') navigation.replace('NewSale', { rebillSaleId: saleId });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { findPresetName, getPresetRanges } from '@pheri/domain/reports/dateRanges.js';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
 import { DateRangeSheet } from '../../components/DateRangeSheet.js';
@@ -60,13 +60,19 @@ function describeRange(t, { from, to }) {
 export default function InvoicesScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { customerId } = params;
+  const { customerId, routeId, employeeId } = params;
   const customer = useRecord('customer', customerId);
+  const route = useRecord('route', routeId);
+  const employee = useRecord('user', employeeId);
   const [searchText, setSearchText] = useState('');
   const [range, setRange] = useState(
     params.from ? { from: params.from, to: params.to ?? today } : ALL_DATES,
   );
-  const { sales, olderQuery } = useSaleHistory({ searchText, customerId, ...range });
+  const filters = useMemo(
+    () => ({ ...range, customerId, routeId, employeeId }),
+    [range, customerId, routeId, employeeId],
+  );
+  const { sales, olderQuery } = useSaleHistory(filters, searchText);
   const isFiltered = Boolean(searchText || range.from);
 
   const emptyState = isFiltered ? (
@@ -87,7 +93,7 @@ export default function InvoicesScreen({ route: { params = {} } }) {
   return (
     <StackScreen
       title={t('invoices.title')}
-      subtitle={joinDetails(customer?.name, describeRange(t, range))}
+      subtitle={joinDetails(customer?.name, route?.name, employee?.name, describeRange(t, range))}
     >
       <RecordList
         records={sales}

@@ -1,6 +1,6 @@
-import { sortBy } from '@pheri/domain/common/lists.js';
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { buildLoadSheet } from '@pheri/domain/routes/buildLoadSheet.js';
+import { groupOrdersByRoute } from '@pheri/domain/routes/groupOrdersByRoute.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
@@ -22,14 +22,14 @@ import { shareDocument } from '../../services/documents/shareDocument.js';
 
 const getSearchText = (row) => row.name;
 
-/** Returns the undelivered orders of the shops that are now on the route, oldest first. */
-function useRouteOrders(routeId) {
+/** Returns the undelivered orders of `route`, which is undefined once the user has lost it. */
+function useRouteOrders(route) {
   const orders = useRecordsBy('sale', 'status', 'confirmed');
   const customers = useTable('customer');
   return useMemo(() => {
-    const isOnRoute = (order) => customers.getRecord(order.customerId)?.routeId === routeId;
-    return sortBy(orders.filter(isOnRoute), (order) => order.createdAt);
-  }, [orders, customers, routeId]);
+    const [group] = groupOrdersByRoute(orders, route ? [route] : [], customers.getRecord);
+    return group?.orders ?? [];
+  }, [orders, customers, route]);
 }
 
 function LoadSheetRow({ row }) {
@@ -82,16 +82,16 @@ export default function LoadSheetScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { share, getNow } = useServices();
   const business = useBusiness();
-  const routeName = useRecord('route', params.routeId)?.name;
+  const route = useRecord('route', params.routeId);
   const products = useTable('product');
-  const orders = useRouteOrders(params.routeId);
+  const orders = useRouteOrders(route);
   const loadSheet = useMemo(() => buildLoadSheet(orders, products.getRecord), [orders, products]);
   const [query, setQuery] = useState('');
   const matches = useSearch(loadSheet.rows, getSearchText, query);
   const hasOrders = orders.length > 0;
 
   function shareLoadSheet() {
-    const content = { business, routeName, loadSheet, orders, now: getNow() };
+    const content = { business, routeName: route.name, loadSheet, orders, now: getNow() };
     return shareDocument(share, buildLoadSheetDocument(t, content));
   }
 
@@ -106,7 +106,7 @@ export default function LoadSheetScreen({ route: { params } }) {
   );
 
   return (
-    <StackScreen title={t('invoices.loadSheet.title')} subtitle={routeName}>
+    <StackScreen title={t('invoices.loadSheet.title')} subtitle={route?.name}>
       <RecordList
         records={matches}
         renderRow={(row) => <LoadSheetRow row={row} />}

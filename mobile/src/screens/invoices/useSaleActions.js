@@ -1,4 +1,3 @@
-import { canAddEntries } from '@pheri/domain/dayBooks/dayBookAccess.js';
 import { getSaleActions } from '@pheri/domain/sales/getSaleActions.js';
 import { useBusiness, useCurrentUser, usePendingEntry, useRecord } from '../../hooks/storeHooks.js';
 import { useEntryDayBook } from '../../hooks/useEntryDayBook.js';
@@ -16,7 +15,6 @@ function getReviewKind({ entity, op, recordId, payload }, saleId) {
  *
  * - `reviews`: the `{ id, kind }` of each change to the sale that needs review
  * - `isChangeWaiting`: an unsent change cannot show yet, as the sale is older than the cache
- * - `rebillDayBookId`: the sale's day book, if the user can still add to it
  */
 export function useSaleActions(sale) {
   const user = useCurrentUser();
@@ -38,6 +36,5 @@ export function useSaleActions(sale) {
     canAskToCancel: actions.canAskToCancel && !isUndecided('cancellation'),
     reviews,
     isChangeWaiting,
-    rebillDayBookId: saleDayBook && canAddEntries(user, saleDayBook) ? saleDayBook.id : undefined,
   };
 }

@@ -20,20 +20,25 @@ function useDebouncedText(text) {
   return debouncedText;
 }
 
+function matchesFilters(sale, { from, to, ...ids }) {
+  if ((from && sale.date < from) || (to && sale.date > to)) return false;
+  return Object.keys(ids).every((field) => !ids[field] || sale[field] === ids[field]);
+}
+
 /**
- * Finds sales by `searchText` and the optional `customerId`, `from` and `to`. Returns `sales`,
- * newest first: the cached ones at once, and older ones as the server sends them. `olderQuery` is
- * for an OlderRecordsFooter, and is null if the cache covers the whole range.
+ * Finds sales by `searchText` and by memoised `filters`: any of `from`, `to`, `customerId`,
+ * `routeId` and `employeeId`. Returns `sales`, newest first: the cached ones at once, and older ones
+ * as the server sends them. `olderQuery` is for an OlderRecordsFooter, and is null if the cache
+ * covers the whole range.
  */
-export function useSaleHistory({ searchText, customerId, from, to }) {
+export function useSaleHistory(filters, searchText = '') {
+  const { from, to } = filters;
   const table = useTable('sale');
   const historyStartDate = useStoreState((state) => state.historyStartDate);
-  const cachedSales = useMemo(() => {
-    const sales = customerId ? table.listRecordsBy('customerId', customerId) : table.listRecords();
-    return sortNewestFirst(
-      sales.filter(({ date }) => (!from || date >= from) && (!to || date <= to)),
-    );
-  }, [table, customerId, from, to]);
+  const cachedSales = useMemo(
+    () => sortNewestFirst(table.listRecords().filter((sale) => matchesFilters(sale, filters))),
+    [table, filters],
+  );
   const cachedMatches = useSearch(cachedSales, getSearchText, searchText);
 
   const search = searchText.trim().slice(0, MAX_NAME_LENGTH);
@@ -42,7 +47,7 @@ export function useSaleHistory({ searchText, customerId, from, to }) {
   const olderEndDate = to && to < historyStartDate ? to : addDays(historyStartDate, -1);
   const { records: olderSales, query } = useRecordHistory(
     'sale',
-    { customerId, from, to: olderEndDate, search: search || undefined },
+    { ...filters, to: olderEndDate, search: search || undefined },
     { enabled: !isCovered && !isTyping },
   );
 

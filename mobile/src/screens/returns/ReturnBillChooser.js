@@ -39,7 +39,8 @@ export function ReturnBillChooser({ customerId }) {
   const isManager = canManage(useCurrentUser());
   const customer = useRecord('customer', customerId);
   const [query, setQuery] = useState('');
-  const { sales, olderQuery } = useSaleHistory({ customerId, searchText: '' });
+  const filters = useMemo(() => ({ customerId }), [customerId]);
+  const { sales, olderQuery } = useSaleHistory(filters);
   const returnableSales = useMemo(() => sales.filter(hasReturnableGoods), [sales]);
   const matches = useSearch(returnableSales, getSearchText, query);
 
