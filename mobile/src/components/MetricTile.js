@@ -3,6 +3,9 @@ import { AppText } from './AppText.js';
 import { Row } from './Flex.js';
 import { Panel } from './Panel.js';
 
+// A longer value does not fit half of a 360 dp screen at the full size.
+const MAX_FIGURE_LENGTH = 10;
+
 /** Lays MetricTiles out two a row. */
 export function MetricTiles({ children }) {
   return (
@@ -25,7 +28,11 @@ export function MetricTile({
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
-      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={String(value).length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
       {Boolean(caption) && (
