@@ -9,6 +9,7 @@ import { createAccountRouter } from './routes/account.js';
 import { createAuthRouter } from './routes/auth.js';
 import { createExportsRouter } from './routes/exports.js';
 import { createHealthRouter } from './routes/health.js';
+import { createLedgerRouter } from './routes/ledger.js';
 import { createMediaRouter } from './routes/media.js';
 import { createOverviewRouter } from './routes/overview.js';
 import { createRecordsRouter } from './routes/records.js';
@@ -44,6 +45,7 @@ export function createApp({ config, database, logger, limits, getNow = getSystem
   app.use(createUsersRouter(dependencies));
   app.use(createMediaRouter(dependencies));
   app.use(createRecordsRouter(dependencies));
+  app.use(createLedgerRouter(dependencies));
   app.use(createOverviewRouter(dependencies));
   app.use(createReportsRouter(dependencies));
   app.use(createExportsRouter(dependencies));

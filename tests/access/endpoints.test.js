@@ -73,6 +73,10 @@ const ENDPOINTS = {
     { ...MEMBERS, manager: 403, staff: 403 },
     ({ agent }, { ids }) => agent.get(`/records/product/${ids.product}/transactions`),
   ],
+  'GET /customers/:id/ledger': [
+    MEMBERS,
+    ({ agent }, { ids }) => agent.get(`/customers/${ids.customer}/ledger?before=2027-01-01`),
+  ],
   'GET /overview': [MANAGERS, getPath('/overview')],
   'GET /reports/:type': [SIGNED_IN, getPath(`/reports/outstanding?${DATE_RANGE}`)],
   'GET /exports/tally': [MANAGERS, getPath(`/exports/tally?${DATE_RANGE}`)],

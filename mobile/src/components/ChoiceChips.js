@@ -17,12 +17,12 @@ function getChipColors(colors, isSelected, isOnBrand) {
     : { tone: 'text', borderColor: colors.divider };
 }
 
-function ChoiceChip({ label, isSelected, isOnBrand, onPress, onLayout }) {
+function ChoiceChip({ label, isSelected, isOnBrand, role = 'radio', onPress, onLayout }) {
   const { colors } = useTheme();
   const { tone, ...colorStyle } = getChipColors(colors, isSelected, isOnBrand);
   return (
     <Pressable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={onLayout}
@@ -83,6 +83,29 @@ export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
     >
       {chips}
     </ScrollView>
+  );
+}
+
+/** Chooses any number of `options`; `values` holds the chosen ones. */
+export function ToggleChips({ options, values, onChange }) {
+  function toggleValue(value) {
+    onChange(
+      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
+    );
+  }
+
+  return (
+    <View style={styles.wrapping}>
+      {options.map(({ value, label }) => (
+        <ChoiceChip
+          key={value}
+          role="checkbox"
+          label={label}
+          isSelected={values.includes(value)}
+          onPress={() => toggleValue(value)}
+        />
+      ))}
+    </View>
   );
 }
 

@@ -21,7 +21,7 @@ const PRESET_NAMES = ['yesterday', 'lastMonth', 'financialYear'];
  * Edits `range`, `{ from, to }`, up to today and within the report limit. Calls `onConfirm(range)`;
  * the caller closes it.
  */
-export function DateRangeSheet({ range, onConfirm, onClose }) {
+export function DateRangeSheet({ range, confirmLabel, onConfirm, onClose }) {
   const { t } = useTranslation();
   const today = useToday();
   const [draft, setDraft] = useState({ from: range.from, to: range.to });
@@ -61,7 +61,7 @@ export function DateRangeSheet({ range, onConfirm, onClose }) {
         <AppButton
           fills
           mode="filled"
-          label={t('reports.range.apply')}
+          label={confirmLabel ?? t('reports.range.apply')}
           disabled={!isValid}
           onPress={() => onConfirm(draft)}
         />

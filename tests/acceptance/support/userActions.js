@@ -1,4 +1,5 @@
 import { configure, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -17,4 +18,14 @@ export async function enterText(label, text) {
 
 export async function openTab(name) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
+}
+
+/** Chooses in a PickerField, which is a dialog on Android and a wheel in a sheet on iOS. */
+export async function choosePickerOption(label, optionLabel) {
+  if (Platform.OS === 'ios')
+    await fireEventAsync.press(screen.getByRole('button', { name: label }));
+  const picker = screen.getAllByLabelText(label).find((element) => element.props.items);
+  const optionIndex = picker.props.items.findIndex((item) => item.label === optionLabel);
+  await fireEventAsync(picker, 'valueChange', optionIndex);
+  if (Platform.OS === 'ios') await pressControl('Close');
 }

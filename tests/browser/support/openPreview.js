@@ -37,9 +37,13 @@ export function openScreen(page, name, params) {
 }
 
 /** Presses the topmost visible element with this text or accessibility label. */
-export function pressControl(page, name) {
+export async function pressControl(page, name) {
   const matches = page.getByText(name, { exact: true }).or(page.getByLabel(name, { exact: true }));
-  return matches.filter({ visible: true }).last().click();
+  const target = matches.filter({ visible: true }).last();
+  await target.waitFor();
+  // The text of a Paper menu item ignores the pointer.
+  const menuItem = page.getByRole('menuitem', { name, exact: true });
+  await ((await menuItem.isVisible()) ? menuItem : target).click();
 }
 
 /** Closes every screen, sheet and dialog. */

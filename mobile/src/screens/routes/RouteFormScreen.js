@@ -8,8 +8,9 @@ import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { WeekdaysField } from './WeekdaysField.js';
 
-const NEW_ROUTE = { name: '', area: '', defaultEmployeeId: null };
+const NEW_ROUTE = { name: '', area: '', defaultEmployeeId: null, visitWeekdays: [] };
 
 export default function RouteFormScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -35,6 +36,12 @@ export default function RouteFormScreen({ navigation, route: { params } }) {
           label={t('routes.defaultEmployee')}
           records={employees}
           isClearable
+        />
+        <BoundField
+          name="visitWeekdays"
+          as={WeekdaysField}
+          label={t('routes.visitDays')}
+          hint={t('routes.visitDaysHint')}
         />
       </FieldGroupCard>
     </FormScreen>

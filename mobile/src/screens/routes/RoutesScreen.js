@@ -11,6 +11,7 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord, useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { describeVisitDays } from './weekdays.js';
 
 const getSearchText = (route) => `${route.name} ${route.area}`;
 
@@ -23,7 +24,7 @@ function RouteRow({ route, onPress }) {
     <ListRow
       icon="map-marker-path"
       title={route.name}
-      subtitle={joinDetails(route.area, employee?.name)}
+      subtitle={joinDetails(employee?.name, describeVisitDays(t, route)) || route.area}
       value={t('common.shops', { count: customers.length })}
       trailing={<PendingBadge recordId={route.id} />}
       onPress={onPress}
@@ -37,7 +38,8 @@ export default function RoutesScreen({ navigation }) {
   const routes = useRecords('route');
   const sortedRoutes = useMemo(() => sortByName(routes), [routes]);
   const matches = useSearch(sortedRoutes, getSearchText, query);
-  const openForm = (routeId) => navigation.navigate('RouteForm', { routeId });
+  const openForm = () => navigation.navigate('RouteForm');
+  const openRoute = (routeId) => navigation.navigate('RouteDetail', { routeId });
 
   const emptyState = query ? (
     <EmptyState icon="magnify" title={t('common.noMatches')} />
@@ -58,7 +60,7 @@ export default function RoutesScreen({ navigation }) {
     >
       <RecordList
         records={matches}
-        renderRow={(route) => <RouteRow route={route} onPress={() => openForm(route.id)} />}
+        renderRow={(route) => <RouteRow route={route} onPress={() => openRoute(route.id)} />}
         header={
           routes.length > 0 && (
             <SearchField placeholder={t('routes.search')} value={query} onChange={setQuery} />
