@@ -83,6 +83,7 @@ test('a request by staff cancels the sale only once a manager approves it', asyn
 
   const [{ id: clientId }] = await manager.listRecords('reviewItem');
   await act(() => manager.applyItem(items.buildAcceptance({ clientId }, { reason: 'Checked' })));
+  await act(() => app.getClient().syncEngine.runSync());
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });

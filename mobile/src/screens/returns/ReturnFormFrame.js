@@ -14,16 +14,10 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useSaveWithApproval } from '../../hooks/useSaveWithApproval.js';
 import { describeError } from '../../locales/describeError.js';
+import { replaceScreens } from '../../navigation/replaceScreens.js';
 
 const DAMAGED_REASON_NAMES = ['damaged', 'expired'];
 const SALEABLE_REASON_NAMES = ['notSelling', 'wrongItem'];
-
-/** Replaces the form, and the choice of bill that may lie below it, with `nextRoutes`. */
-function leaveReturnScreens(navigation, nextRoutes) {
-  const state = navigation.getState();
-  const routes = [...state.routes.filter(({ name }) => name !== 'NewReturn'), ...nextRoutes];
-  navigation.reset({ ...state, routes, index: routes.length - 1 });
-}
 
 /**
  * The screen around the goods of a return. It shows the credit, asks for the reason, and saves
@@ -69,7 +63,7 @@ export function ReturnFormFrame({
     const outcome = await saveWithApproval([{ entity: 'creditNote', op: 'create', payload }]);
     if (outcome === 'declined') return;
     const creditNoteRoute = { name: 'CreditNoteView', params: { creditNoteId: payload.id } };
-    leaveReturnScreens(navigation, outcome === 'saved' ? [creditNoteRoute] : []);
+    replaceScreens(navigation, ['NewReturn'], outcome === 'saved' ? [creditNoteRoute] : []);
   }
 
   async function handleSubmit() {
