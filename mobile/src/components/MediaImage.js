@@ -13,7 +13,7 @@ import { Panel } from './Panel.js';
 const THUMBNAIL_HEIGHT = 56;
 
 function describeMediaError(t, error) {
-  return error.code === 'NOT_FOUND' ? t('documents.imageNotUploaded') : t('documents.imageFailed');
+  return error.status === 404 ? t('documents.imageNotUploaded') : t('documents.imageFailed');
 }
 
 /**
