@@ -17,6 +17,7 @@ export function LedgerEventRow({ event }) {
   const { kind, entity, record, debitPaise, creditPaise } = event;
   const subtitle = joinDetails(
     t('format.shortDate', { value: event.date }),
+    kind === 'sale' && creditPaise > 0 && t('customers.ledger.paid', { amountPaise: creditPaise }),
     describeBalance(t, event.balancePaise),
   );
   const rowProps = { entity, record, subtitle };
