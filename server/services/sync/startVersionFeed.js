@@ -1,4 +1,6 @@
+import { groupBy } from '@pheri/domain/common/lists.js';
 import { WebSocketServer } from 'ws';
+import { queryTable } from '../../repositories/readRecords.js';
 import { authenticateToken } from '../auth/tokens.js';
 
 const FEED_PATH = '/sync/events';
@@ -11,9 +13,9 @@ const MAX_MESSAGE_BYTES = 4096;
 const POLICY_VIOLATION_CODE = 1008;
 
 /**
- * Serves a WebSocket that sends `{ version }` whenever the client's business changes. The client's
- * first message is `{ accessToken }`. Versions are polled, since another process may have written
- * them. Returns a function that stops the feed.
+ * Serves a WebSocket that sends `{ version }` whenever the client's business changes, with `isUrgent`
+ * if the change brought that user a notification. The client's first message is `{ accessToken }`.
+ * Versions are polled, since another process may have written them. Returns a function that stops it.
  */
 export function startVersionFeed(httpServer, { config, database, logger }) {
   const socketServer = new WebSocketServer({
@@ -26,23 +28,35 @@ export function startVersionFeed(httpServer, { config, database, logger }) {
 
   async function subscribeSocket(socket, message) {
     const { user } = await authenticateToken({ config, database }, JSON.parse(message).accessToken);
-    if (socket.readyState === socket.OPEN)
-      subscriptions.set(socket, { businessId: user.businessId });
+    if (socket.readyState === socket.OPEN) subscriptions.set(socket, { socket, user });
+  }
+
+  async function sendVersion(businessId, version, businessSubscriptions) {
+    const outdated = businessSubscriptions.filter(
+      (subscription) => subscription.version !== version,
+    );
+    if (outdated.length === 0) return;
+    const sinceVersion = Math.min(
+      ...outdated.map((subscription) => subscription.version ?? version),
+    );
+    const notifiedUserIds = await queryTable(database, businessId, 'notification')
+      .where('version', '>', sinceVersion)
+      .distinct()
+      .pluck('user_id');
+
+    for (const subscription of outdated) {
+      subscription.version = version;
+      const isUrgent = notifiedUserIds.includes(subscription.user.id);
+      subscription.socket.send(JSON.stringify(isUrgent ? { version, isUrgent } : { version }));
+    }
   }
 
   async function sendNewVersions() {
-    const businessIds = new Set([...subscriptions.values()].map(({ businessId }) => businessId));
+    const groups = groupBy(subscriptions.values(), ({ user }) => user.businessId);
     const rows = await database('businesses')
       .select('id', 'latest_version')
-      .whereIn('id', [...businessIds]);
-    const versionByBusinessId = new Map(rows.map((row) => [row.id, row.latest_version]));
-
-    for (const [socket, subscription] of subscriptions) {
-      const version = versionByBusinessId.get(subscription.businessId);
-      if (version === undefined || version === subscription.version) continue;
-      subscription.version = version;
-      socket.send(JSON.stringify({ version }));
-    }
+      .whereIn('id', [...groups.keys()]);
+    for (const row of rows) await sendVersion(row.id, row.latest_version, groups.get(row.id));
   }
 
   function pollVersions() {

@@ -46,6 +46,19 @@ test('a subscriber gets the new version after a push', async () => {
   assert.deepEqual(message, { version });
 });
 
+test('a change that notifies the subscriber is urgent', async () => {
+  const { manager, otherStaff, items } = await createApiBusiness(server.url);
+  const socket = await subscribeClient(otherStaff);
+  await readMessage(socket);
+
+  const [message] = await Promise.all([
+    readMessage(socket),
+    manager.pushItem(items.buildDayBook({ employeeId: otherStaff.user.id })),
+  ]);
+
+  assert.equal(message.isUrgent, true);
+});
+
 for (const firstMessage of ['not JSON', 'null', '{}', '{"accessToken":"invalid"}']) {
   test(`the first message ${firstMessage} closes the socket`, async () => {
     assert.equal(await readCloseCode(await openFeed(firstMessage)), POLICY_VIOLATION_CODE);

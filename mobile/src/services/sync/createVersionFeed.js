@@ -19,7 +19,7 @@ export function createVersionFeed({ services, getAccessToken, onVersion, onClose
     newSocket.onopen = () => newSocket.send(JSON.stringify({ accessToken: getAccessToken() }));
     newSocket.onmessage = (event) => {
       hasReceivedVersion = true;
-      onVersion(JSON.parse(event.data).version);
+      onVersion(JSON.parse(event.data));
     };
     newSocket.onerror = handleEnd;
     newSocket.onclose = handleEnd;

@@ -48,11 +48,11 @@ export function startSyncScheduler(services, { api, store, syncEngine, getUser }
     if (!(await syncEngine.uploadMedia())) scheduleSync(RECONNECT_DELAY_MS);
   }
 
-  function handleVersion(version) {
+  function handleVersion({ version, isUrgent }) {
     if (version === syncEngine.getState().version) return;
-    const delayMs = Math.max(0, nextFeedSyncAtMs - Date.now());
-    if (delayMs === 0 && !canManage(getUser()))
-      nextFeedSyncAtMs = Date.now() + STAFF_FEED_INTERVAL_MS;
+    const isThrottled = !isUrgent && !canManage(getUser());
+    const delayMs = isThrottled ? Math.max(0, nextFeedSyncAtMs - Date.now()) : 0;
+    if (delayMs === 0) nextFeedSyncAtMs = Date.now() + STAFF_FEED_INTERVAL_MS;
     scheduleSync(delayMs);
   }
 

@@ -21,8 +21,8 @@ async function startScheduler(userName = 'staff') {
     stopScheduler,
     runSync: jest.spyOn(client.syncEngine, 'runSync'),
     setOnline: network.subscribe.mock.calls[0][0],
-    async announceVersion(version) {
-      socket.onmessage({ data: JSON.stringify({ version }) });
+    async announceVersion(version, isUrgent) {
+      socket.onmessage({ data: JSON.stringify({ version, isUrgent }) });
       await jest.advanceTimersByTimeAsync(1);
     },
   };
@@ -73,6 +73,15 @@ test.each([
     expect(runSync).toHaveBeenCalledTimes(expectedSyncCount);
   },
 );
+
+test('an urgent version event is not throttled for staff', async () => {
+  const { announceVersion, runSync } = await startScheduler();
+
+  await announceVersion(1000);
+  await announceVersion(1001, true);
+
+  expect(runSync).toHaveBeenCalledTimes(2);
+});
 
 test('a stopped scheduler starts no sync', async () => {
   const { stopScheduler, runSync } = await startScheduler();
