@@ -5,14 +5,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
-import { ListRow } from '../../components/ListRow.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
-import { useRecordsBy, useTable } from '../../hooks/storeHooks.js';
+import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
-import { joinDetails } from '../../locales/joinDetails.js';
-import { describeBalance } from './describeBalance.js';
+import { CustomerRow } from '../customers/CustomerRow.js';
 
 const getSearchText = ({ name, phone }) => `${name} ${phone ?? ''}`;
 
@@ -27,8 +25,7 @@ function sortRouteFirst(customers, route) {
 export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const routeTable = useTable('route');
-  const route = routeTable.getRecord(routeId);
+  const route = useRecord('route', routeId);
   const customers = useRecordsBy('customer', 'active', true);
   const sortedCustomers = useMemo(() => sortRouteFirst(customers, route), [customers, route]);
   const [query, setQuery] = useState('');
@@ -44,15 +41,7 @@ export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
       <RecordList
         records={matches}
         renderRow={(customer) => (
-          <ListRow
-            icon="storefront-outline"
-            title={customer.name}
-            subtitle={joinDetails(
-              routeTable.getRecord(customer.routeId)?.name,
-              describeBalance(t, customer),
-            )}
-            onPress={() => onSelect(customer.id)}
-          />
+          <CustomerRow customer={customer} onPress={() => onSelect(customer.id)} />
         )}
         header={
           <SearchField placeholder={t('sales.customer.search')} value={query} onChange={setQuery} />
