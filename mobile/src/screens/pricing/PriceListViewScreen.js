@@ -24,7 +24,7 @@ export default function PriceListViewScreen({ navigation, route }) {
 
   async function refuseDeletion() {
     const showsCustomers = await askConfirmation({
-      title: t('products.deletion.refused'),
+      title: t('common.lifecycle.refused'),
       message: t('pricing.lists.inUse', { count: customers.length }),
       confirmLabel: t('pricing.lists.showShops'),
     });
@@ -33,7 +33,7 @@ export default function PriceListViewScreen({ navigation, route }) {
 
   async function deletePriceList() {
     const isConfirmed = await askConfirmation({
-      title: t('products.deletion.title', { name: priceList.name }),
+      title: t('common.lifecycle.deleteTitle', { name: priceList.name }),
       message: t('pricing.lists.deleteHint'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

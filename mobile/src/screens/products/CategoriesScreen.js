@@ -23,7 +23,7 @@ function CategoryRow({ category: { id, name }, onRename }) {
 
   async function deleteCategory() {
     const isConfirmed = await askConfirmation({
-      title: t('products.deletion.title', { name }),
+      title: t('common.lifecycle.deleteTitle', { name }),
       message: count > 0 && t('products.categories.deleteHint', { count }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
