@@ -3,7 +3,7 @@ import { joinDetails } from '../../locales/joinDetails.js';
 
 const METRES_PER_KM = 1000;
 
-function describeDistance(t, distanceM) {
+export function describeDistance(t, distanceM) {
   if (distanceM < METRES_PER_KM)
     return t('home.attendance.metres', { value: Math.round(distanceM) });
   return t('home.attendance.kilometres', { value: Number((distanceM / METRES_PER_KM).toFixed(1)) });
