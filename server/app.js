@@ -9,6 +9,7 @@ import { createAccountRouter } from './routes/account.js';
 import { createAuthRouter } from './routes/auth.js';
 import { createExportsRouter } from './routes/exports.js';
 import { createHealthRouter } from './routes/health.js';
+import { createImportsRouter } from './routes/imports.js';
 import { createLedgerRouter } from './routes/ledger.js';
 import { createMediaRouter } from './routes/media.js';
 import { createOverviewRouter } from './routes/overview.js';
@@ -48,6 +49,7 @@ export function createApp({ config, database, logger, limits, getNow = getSystem
   app.use(createLedgerRouter(dependencies));
   app.use(createOverviewRouter(dependencies));
   app.use(createReportsRouter(dependencies));
+  app.use(createImportsRouter(dependencies));
   app.use(createExportsRouter(dependencies));
 
   app.use(handleUnknownRoute, createErrorHandler(logger));

@@ -79,6 +79,11 @@ const ENDPOINTS = {
   ],
   'GET /overview': [MANAGERS, getPath('/overview')],
   'GET /reports/:type': [SIGNED_IN, getPath(`/reports/outstanding?${DATE_RANGE}`)],
+  'POST /imports/:kind': [
+    MANAGERS,
+    ({ agent }) =>
+      agent.post('/imports/customers').attach('file', Buffer.from('Name\nOm'), 'a.csv'),
+  ],
   'GET /exports/tally': [MANAGERS, getPath(`/exports/tally?${DATE_RANGE}`)],
   'GET /exports/gstr1': [MANAGERS, getPath('/exports/gstr1?month=2027-01')],
   'GET /exports/gstr1/issues': [MANAGERS, getPath('/exports/gstr1/issues?month=2027-01')],
