@@ -32,11 +32,15 @@ function buildCachedOutstanding({ records, user, today }, { routeId, employeeId 
   return buildOutstandingReport({ customers, openSales, today });
 }
 
-/** Staff do not hold a route that they have left, but their day books name it. */
-function listKnownRoutes({ dayBooks, routes }) {
-  return dayBooks
+/** Staff do not hold a route that they have left. A day book names its route, but no delivery route. */
+function buildCachedRouteReport(records, filter) {
+  const routes = records.dayBooks
     .map(({ routeId, routeName }) => ({ id: routeId, name: routeName }))
-    .concat(routes);
+    .concat(records.routes);
+  const routeIds = new Set(routes.map((route) => route.id));
+  const entrySums = listPerformanceSums(records, filter);
+  const hasEveryName = entrySums.every((sums) => routeIds.has(sums.routeId));
+  return hasEveryName ? buildRouteReport(entrySums, routes) : null;
 }
 
 function buildRangeReport(type, records, filter) {
@@ -50,7 +54,7 @@ function buildRangeReport(type, records, filter) {
     case 'product-sales':
       return buildProductSalesReport(listProductSums(records, filter), records.products);
     case 'route-performance':
-      return buildRouteReport(listPerformanceSums(records, filter), listKnownRoutes(records));
+      return buildCachedRouteReport(records, filter);
     case 'employee-performance': {
       const entrySums = listPerformanceSums(records, filter);
       const attendanceSums = listAttendanceSums(records, filter);

@@ -20,7 +20,7 @@ function buildPerformanceReport({ partialSums, keyField, fields, namedRecords })
   const namesById = new Map(namedRecords.map(({ id, name }) => [id, name]));
   const rows = sumRowsByKey(partialSums, keyField, fields).map((sums) => ({
     ...completeSums(sums),
-    name: namesById.get(sums[keyField]) ?? '',
+    name: namesById.get(sums[keyField]),
   }));
   return {
     rows: sortLargestFirst(rows, 'totalPaise', keyField),
@@ -28,7 +28,7 @@ function buildPerformanceReport({ partialSums, keyField, fields, namedRecords })
   };
 }
 
-/** Returns a row for each `routeId` in `entrySums`. `name` is empty if `routes` lacks the route. */
+/** Returns a row for each `routeId` in `entrySums`. */
 export function buildRouteReport(entrySums, routes) {
   return buildPerformanceReport({
     partialSums: entrySums,

@@ -21,24 +21,29 @@ export async function readDailySales(scope) {
   return buildDailySalesReport([...saleSums, ...returnSums]);
 }
 
-// Lines have no date. STRAIGHT_JOIN starts from the range's documents, never from all lines.
-function joinLines(query, lineTable, parentColumn) {
-  return query.joinRaw(
-    'STRAIGHT_JOIN ?? AS line ON line.business_id = entry.business_id AND ?? = entry.id',
-    [lineTable, `line.${parentColumn}`],
-  );
+/**
+ * Starts a query on the lines of `documents`. Lines are stored in the order of their documents' random
+ * ids, so looking them up in that order reads each page once. Without a LIMIT, the database would
+ * drop the subquery's ORDER BY.
+ */
+function queryLines({ connection, businessId }, documents, lineTable, parentColumn) {
+  const ids = documents.select('id').orderBy('id').limit(Number.MAX_SAFE_INTEGER).as('document');
+  return connection
+    .from(ids)
+    .joinRaw('STRAIGHT_JOIN ?? AS line ON ?? = document.id', [lineTable, `line.${parentColumn}`])
+    .where('line.business_id', businessId);
 }
 
 export async function readProductSales(scope) {
   const keys = { productId: 'line.product_id' };
-  const saleLines = joinLines(queryCountedSales(scope), 'sale_lines', 'sale_id');
+  const saleLines = queryLines(scope, queryCountedSales(scope), 'sale_lines', 'sale_id');
   const saleSums = await selectSums(scope, saleLines, keys, {
     soldQty: 'SUM(IF(line.is_case, line.qty * line.units_per_case, line.qty))',
     freeQty: 'SUM(line.free_qty)',
     totalPaise: LINE_VALUE_SUM,
   });
   const creditNotes = queryEntries(scope, 'credit_notes');
-  const returnedLines = joinLines(creditNotes, 'credit_note_lines', 'credit_note_id');
+  const returnedLines = queryLines(scope, creditNotes, 'credit_note_lines', 'credit_note_id');
   const returnSums = await selectSums(scope, returnedLines, keys, {
     returnedQty: 'SUM(line.qty)',
     returnPaise: LINE_VALUE_SUM,
