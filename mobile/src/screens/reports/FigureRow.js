@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../../components/AppText.js';
 import { Column, Row } from '../../components/Flex.js';
+import { SPACING } from '../../constants/theme.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 
 /**
@@ -23,7 +24,7 @@ export function FigureRow({ title, amountPaise, amountTone, details, onPress }) 
           {amount}
         </AppText>
       </Row>
-      <Row wraps gap={0} style={styles.details}>
+      <Row wraps gap={0}>
         {texts.map((text, index) => (
           <AppText key={index} variant="caption" tone="muted" style={styles.detail}>
             {index < texts.length - 1 ? `${text} ·` : text}
@@ -50,6 +51,5 @@ export function FigureRow({ title, amountPaise, amountTone, details, onPress }) 
 const styles = StyleSheet.create({
   row: { minHeight: 60, justifyContent: 'center', paddingHorizontal: 14, paddingVertical: 10 },
   title: { flex: 1 },
-  details: { columnGap: 4 },
-  detail: { flexShrink: 1 },
+  detail: { flexShrink: 1, marginRight: SPACING.tiny },
 });

@@ -1,6 +1,6 @@
 import { canManage } from '@pheri/domain/users/roles.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.js';
 import { Notice } from '../../components/Notice.js';
@@ -8,7 +8,7 @@ import { Panel } from '../../components/Panel.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useIsOnline } from '../../context/RuntimeContext.js';
-import { useCurrentUser, useTable } from '../../hooks/storeHooks.js';
+import { useCurrentUser, useSyncStatus, useTable } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { ExportButtons } from './ExportButtons.js';
@@ -50,11 +50,19 @@ function ReportTotals({ type, totals }) {
   );
 }
 
-/** A whole report as the scrolling body of a screen, below `children`. */
-export function ReportBody({ type, filter: chosenFilter, children }) {
+/** A manager's cache holds the team's entries only up to the last sync. */
+function StaleCacheNotice() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const hasSyncFailed = useSyncStatus((status) => status.lastError !== null);
+  if (!canManage(user) || (isOnline && !hasSyncFailed)) return null;
+  return <Notice icon="cloud-off-outline" message={t('reports.offline.team')} />;
+}
+
+/** A whole report as the scrolling body of a screen, below `children`. */
+export function ReportBody({ type, filter: chosenFilter, children }) {
+  const { t } = useTranslation();
   const { report, query, filter } = useReport(type, chosenFilter);
   const view = REPORT_VIEWS[type];
   const rows = report?.rows ?? NO_ROWS;
@@ -64,14 +72,17 @@ export function ReportBody({ type, filter: chosenFilter, children }) {
   const searchText = (isSearchable && searchTextByType[type]) || '';
   const matchingRows = useSearch(rows, getSearchText, searchText);
 
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [type, filter]);
+
   const header = (
     <>
       {children}
+      {report && !query && <StaleCacheNotice />}
       {rows.length > 0 && (
         <>
-          {!isOnline && canManage(user) && (
-            <Notice icon="cloud-off-outline" message={t('reports.offline.team')} />
-          )}
           <ReportSummary type={type} filter={filter} report={report} />
           <ExportButtons type={type} filter={filter} report={report} />
         </>
@@ -88,6 +99,7 @@ export function ReportBody({ type, filter: chosenFilter, children }) {
 
   return (
     <RecordList
+      ref={listRef}
       records={matchingRows}
       getKey={view.getKey}
       renderRow={(row) => <ReportRow view={view} row={row} filter={filter} />}

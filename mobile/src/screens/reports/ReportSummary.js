@@ -38,7 +38,7 @@ function SummaryChart({ type, filter, report: { rows, totals } }) {
   }
 
   const bars = rows.slice(0, TOP_ROW_COUNT).map((row) => ({
-    label: row.name || t('reports.formerRoute'),
+    label: row.name,
     amountPaise: row[amountField],
   }));
   return (

@@ -88,7 +88,7 @@ const routeView = {
   ...performanceView,
   getKey: (row) => row.routeId,
   describeRow: (t, row, { filter }) => ({
-    title: row.name || t('reports.formerRoute'),
+    title: row.name,
     details: describePerformanceSums(t, row),
     amountPaise: row.totalPaise,
     destination: ['RoutePerformance', { ...filter, routeId: row.routeId }],

@@ -34,9 +34,10 @@ export function useReport(type, { from, to, routeId, employeeId }) {
   const today = useToday();
   const isFocused = useIsFocused();
   const { tables, historyStartDate, outbox } = useStoreSnapshot(isFocused);
+  const visibleEmployeeId = canManage(user) ? employeeId : user.id;
   const filter = useMemo(
-    () => ({ from, to, routeId, employeeId: canManage(user) ? employeeId : user.id }),
-    [from, to, routeId, employeeId, user],
+    () => ({ from, to, routeId, employeeId: visibleEmployeeId }),
+    [from, to, routeId, visibleEmployeeId],
   );
 
   const cachedReport = useMemo(() => {

@@ -7,7 +7,10 @@ import { renderHeading, renderTable } from './pageParts.js';
 /** The phone lays out every page in memory before it writes the PDF. */
 export const MAX_PDF_ROW_COUNT = 5000;
 const MAX_PORTRAIT_COLUMN_COUNT = 8;
-const STYLES = '.grid td { overflow-wrap: break-word; max-width: 60mm; }';
+const STYLES = `
+  .grid td { overflow-wrap: break-word; max-width: 60mm; }
+  .zero { color: #767676; }
+`;
 
 function formatValue(t, type, value) {
   if (value === null || type === 'text') return value;
@@ -20,7 +23,10 @@ function formatValue(t, type, value) {
 /** Returns the document (see `renderPage`) of a `buildReportTable` result. */
 export async function buildReportDocument(t, table, onProgress) {
   const formatValues = (values) =>
-    values.map((value, index) => formatValue(t, table.columns[index].type, value));
+    values.map((value, index) => {
+      const text = formatValue(t, table.columns[index].type, value);
+      return value === 0 ? html`<span class="zero">${text}</span>` : text;
+    });
   const columns = table.columns.map(({ label, type }) => ({
     label,
     isNumeric: ['money', 'integer', 'percent'].includes(type),

@@ -46,10 +46,7 @@ const COLUMNS_BY_TYPE = {
     ...PERFORMANCE_COLUMNS,
     defineColumn('integer', 'presentDayCount'),
   ],
-  'route-performance': [
-    defineColumn('text', 'route', (row, { t }) => row.name || t('reports.formerRoute')),
-    ...PERFORMANCE_COLUMNS,
-  ],
+  'route-performance': [defineNameColumn('route'), ...PERFORMANCE_COLUMNS],
   outstanding: [
     defineNameColumn('shop'),
     defineColumn('text', 'route', (row, { getName }) => getName('route', row.routeId)),
@@ -74,9 +71,10 @@ export function buildReportTable(t, { type, filter, report, business, today, get
   const columns = COLUMNS_BY_TYPE[type];
   const title = t(`reports.titles.${type}`);
   const dates = describeRange(t, type === 'outstanding' ? { from: today, to: today } : filter);
+  const routeName = getName('route', filter.routeId) ?? t('reports.formerRoute');
   const details = [
     [t('reports.range.label'), dates],
-    [t('reports.fields.route'), getName('route', filter.routeId)],
+    [t('reports.fields.route'), filter.routeId && routeName],
     [t('reports.fields.employee'), getName('user', filter.employeeId)],
   ].filter(([, value]) => value);
 
