@@ -20,6 +20,7 @@ export const BUSINESS_SETTINGS = {
   phone: buildPhoneNumber(0),
   fssaiNo: '11599999000142',
   upiId: 'sunriseagencies@demobank',
+  roundTotalsToRupee: true,
   officeLat: 20.0167,
   officeLng: 73.7968,
 };

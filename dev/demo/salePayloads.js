@@ -73,7 +73,7 @@ export async function buildUsualSale(demo, visit, type = 'market_only') {
 
 /** Returns a full cash payment, with a cash discount that brings the total down to ten rupees. */
 export function buildCashPayment(sale) {
-  const { totalPaise } = calculateSaleTotals(sale);
+  const { totalPaise } = calculateSaleTotals({ ...sale, roundsToRupee: true });
   const discountPaise = totalPaise % TEN_RUPEES_PAISE;
   return { paymentMode: 'cash', discountPaise, paidPaise: totalPaise - discountPaise };
 }
@@ -82,7 +82,7 @@ export function buildCashPayment(sale) {
 export async function choosePayment(demo, shop, sale) {
   const { random } = demo;
   const customer = await demo.getRecord('customer', shop.id);
-  const { totalPaise } = calculateSaleTotals(sale);
+  const { totalPaise } = calculateSaleTotals({ ...sale, roundsToRupee: true });
   const isWithinLimit = !isOverCreditLimit(customer, customer.balancePaise + totalPaise);
 
   if (isWithinLimit && random.getBoolean(shop.creditProbability)) {
