@@ -36,7 +36,9 @@ function CountResult({ expectedCashPaise }) {
     if (areNotesMissing) trigger('notes');
   }, [amountPaise, areNotesMissing, trigger]);
 
-  if (Number.isNaN(amountPaise) || (amountPaise === 0 && !areNotesMissing)) return null;
+  if (Number.isNaN(amountPaise) || (amountPaise === 0 && !areNotesMissing)) {
+    return <Notice message={t('dayBooks.close.pending', { amountPaise: expectedCashPaise })} />;
+  }
   if (amountPaise === expectedCashPaise) {
     return <Notice tone="success" message={t('dayBooks.close.matches', { amountPaise })} />;
   }

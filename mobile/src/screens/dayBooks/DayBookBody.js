@@ -20,6 +20,7 @@ function DayBookSections({ details }) {
   const { dayBook, stops, nextStop, entryRows, isComplete, query, expectedCashPaise } = details;
   const isClosed = dayBook.status === 'closed';
   const [section, setSection] = useState(isClosed ? 'summary' : 'customers');
+  const [stopFilter, setStopFilter] = useState('all');
 
   const options = [
     { value: 'customers', label: t('dayBooks.menu.customers') },
@@ -70,8 +71,12 @@ function DayBookSections({ details }) {
   );
   if (section === 'entries')
     return <EntryList rows={entryRows} header={header} footer={closeButton} />;
+  // After a visit, the key clears the search and brings the next stop into view.
   return (
     <StopList
+      key={nextStop?.id}
+      filter={stopFilter}
+      onChangeFilter={setStopFilter}
       dayBook={dayBook}
       stops={stops}
       nextStop={nextStop}

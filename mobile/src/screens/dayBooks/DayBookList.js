@@ -15,8 +15,9 @@ import { OlderRecordsFooter } from '../../components/RemoteStatus.js';
 import { useRecordHistory } from '../../hooks/remoteHooks.js';
 import { useCurrentUser, useRecord, useRecords, useStoreState } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { mergeRecords } from '../../services/mergeRecords.js';
 import { DayBookStatusBadge } from './DayBookStatusBadge.js';
-import { mergeRecords, useCachedEntries } from './useDayBookEntries.js';
+import { useCachedEntries } from './useDayBookEntries.js';
 
 const STATUS_PRESETS = { cashDue: hasUnsettledCash, leftOpen: isLeftOpen };
 

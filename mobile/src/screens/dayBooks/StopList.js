@@ -14,7 +14,7 @@ import { NoOrderSheet } from './NoOrderSheet.js';
 import { StopRow } from './StopRow.js';
 
 // Earlier visited stops are collapsed, so that the next one is on the first screen all day.
-const RECENT_STOP_COUNT = 2;
+const RECENT_STOP_COUNT = 1;
 
 const STOP_FILTERS = {
   all: () => true,
@@ -53,14 +53,13 @@ function NoStopsState({ routeId, isFiltered }) {
 }
 
 /** The customers of a day book. The next one is expanded until the user chooses another. */
-export function StopList({ dayBook, stops, nextStop, header, footer }) {
+export function StopList({ dayBook, stops, nextStop, filter, onChangeFilter, header, footer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isEditable = canAddEntries(useCurrentUser(), dayBook);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
   const [showsEarlier, setShowsEarlier] = useState(false);
-  const [selection, setSelection] = useState(null);
+  const [expandedId, setExpandedId] = useState(nextStop?.id);
   const [noOrderCustomer, setNoOrderCustomer] = useState(null);
 
   const matches = useSearch(stops, getSearchText, query).filter(STOP_FILTERS[filter]);
@@ -71,15 +70,12 @@ export function StopList({ dayBook, stops, nextStop, header, footer }) {
       )
     : matches;
   const hiddenCount = matches.length - shownStops.length;
-
-  const isSelectionCurrent = selection && selection.nextStopId === nextStop?.id;
-  const expandedId = isSelectionCurrent ? selection.stopId : nextStop?.id;
   const expandedIndex = isEditable ? shownStops.findIndex((stop) => stop.id === expandedId) : -1;
 
   function renderStop(stop, index) {
     const openLedger = () =>
       navigation.navigate('CustomerLedger', { customerId: stop.id, dayBookId: dayBook.id });
-    const expandStop = () => setSelection({ stopId: stop.id, nextStopId: nextStop?.id });
+    const expandStop = () => setExpandedId(stop.id);
 
     if (index !== expandedIndex) {
       return (
@@ -106,7 +102,7 @@ export function StopList({ dayBook, stops, nextStop, header, footer }) {
       {stops.length > 0 && (
         <>
           <SearchField placeholder={t('dayBooks.search')} value={query} onChange={setQuery} />
-          <ChoiceChips options={filterOptions} value={filter} onChange={setFilter} />
+          <ChoiceChips options={filterOptions} value={filter} onChange={onChangeFilter} />
         </>
       )}
       {hiddenCount > 0 && (

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClient } from '../../context/ClientContext.js';
 import { useRecordsBy, useStoreState } from '../../hooks/storeHooks.js';
+import { mergeRecords } from '../../services/mergeRecords.js';
 
 async function fetchAllPages(api, entity, dayBookId) {
   const records = [];
@@ -22,12 +23,6 @@ async function fetchEntries(api, dayBookId) {
     ),
   );
   return { sales, collections, creditNotes, visits };
-}
-
-/** Returns both lists without duplicates. A cached record wins, since it has the unsent changes. */
-export function mergeRecords(cachedRecords, fetchedRecords = []) {
-  const cachedIds = new Set(cachedRecords.map((record) => record.id));
-  return [...cachedRecords, ...fetchedRecords.filter((record) => !cachedIds.has(record.id))];
 }
 
 /** Returns the cached `{ sales, collections, creditNotes, visits, deliveries }` of a day book. */
@@ -61,15 +56,15 @@ export function useDayBookEntries(dayBook) {
   });
   const fetched = query.data;
 
-  const entries = useMemo(
-    () => ({
-      sales: mergeRecords(cached.sales, fetched?.sales),
-      collections: mergeRecords(cached.collections, fetched?.collections),
-      creditNotes: mergeRecords(cached.creditNotes, fetched?.creditNotes),
-      visits: mergeRecords(cached.visits, fetched?.visits),
+  const entries = useMemo(() => {
+    if (!fetched) return cached;
+    return {
+      sales: mergeRecords(cached.sales, fetched.sales),
+      collections: mergeRecords(cached.collections, fetched.collections),
+      creditNotes: mergeRecords(cached.creditNotes, fetched.creditNotes),
+      visits: mergeRecords(cached.visits, fetched.visits),
       deliveries: cached.deliveries,
-    }),
-    [cached, fetched],
-  );
+    };
+  }, [cached, fetched]);
   return { entries, isComplete: isCached || Boolean(fetched), query };
 }

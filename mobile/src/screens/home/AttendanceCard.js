@@ -35,10 +35,10 @@ function UnverifiedCheckSheet({ check, onRetry, onSave, onClose }) {
   );
 }
 
-function CheckMarker({ check }) {
-  if (!check) return <IconCircle icon="map-marker-outline" />;
-  if (check.verified) return <IconCircle icon="map-marker-check" tone="success" />;
-  return <IconCircle icon="map-marker-alert" tone="warning" />;
+function getCheckMarker(check) {
+  if (!check) return { icon: 'map-marker-outline' };
+  if (check.verified) return { icon: 'map-marker-check', tone: 'success' };
+  return { icon: 'map-marker-alert', tone: 'warning' };
 }
 
 function CheckStatus({ check, isLocating }) {
@@ -88,7 +88,7 @@ export function AttendanceCard({ isOptional }) {
   return (
     <Panel>
       <Row gap={10}>
-        <CheckMarker check={latestCheck} />
+        <IconCircle size={32} {...getCheckMarker(latestCheck)} />
         <CheckStatus check={latestCheck} isLocating={isLocating} />
         {!latestCheck && (
           <AppButton

@@ -88,7 +88,8 @@ function ReviewCard() {
 export function StaffHome() {
   const navigation = useNavigation();
   const dayBook = useEntryDayBook();
-  const summary = useTodaySummary(useCurrentUser().id);
+  const user = useCurrentUser();
+  const summary = useTodaySummary(user.id);
   const isSingleRoute = dayBook?.deliveryRouteIds.length === 0;
 
   return (
@@ -103,7 +104,7 @@ export function StaffHome() {
         <NoDayBookCard />
       )}
       <MetricTiles>
-        <TodayTiles summary={summary} />
+        <TodayTiles summary={summary} employeeId={user.id} />
         <RouteTiles routeId={isSingleRoute ? dayBook.routeId : undefined} />
       </MetricTiles>
       <ReviewCard />

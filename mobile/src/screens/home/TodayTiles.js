@@ -23,12 +23,12 @@ function describeCollections(t, { receivedPaise, cashPaise, upiPaise }) {
 }
 
 /** The Sales and Collections tiles. `changePercent` compares the sales with a week ago. */
-export function TodayTiles({ summary, changePercent = null }) {
+export function TodayTiles({ summary, employeeId, changePercent = null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const { saleCount, salesPaise, receivedPaise } = summary;
-  const openReport = (type) => navigation.navigate('Reports', { type, from: today, to: today });
+  const filter = { from: today, to: today, employeeId };
 
   return (
     <>
@@ -36,14 +36,14 @@ export function TodayTiles({ summary, changePercent = null }) {
         label={t('dayBooks.totals.sales')}
         value={formatShortMoney(salesPaise)}
         {...getSalesCaption(t, { saleCount, changePercent, date: today })}
-        onPress={() => openReport('daily-sales')}
+        onPress={() => navigation.navigate('Invoices', filter)}
       />
       <MetricTile
         edge="success"
         label={t('dayBooks.totals.collections')}
         value={formatShortMoney(receivedPaise)}
         caption={describeCollections(t, summary)}
-        onPress={() => openReport('collections')}
+        onPress={() => navigation.navigate('MoneyReceived', filter)}
       />
     </>
   );
