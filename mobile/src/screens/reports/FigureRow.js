@@ -24,7 +24,7 @@ export function FigureRow({ title, amountPaise, amountTone, details, onPress }) 
           {amount}
         </AppText>
       </Row>
-      <Row wraps gap={0}>
+      <Row wraps gap={0} align="baseline">
         {texts.map((text, index) => (
           <AppText key={index} variant="caption" tone="muted" style={styles.detail}>
             {index < texts.length - 1 ? `${text} ·` : text}
