@@ -72,7 +72,7 @@ export const TABLES = {
     'day_books',
     `id businessId date routeId routeName deliveryRouteIds:json employeeId status openedAt:time
      closedAt:time closedBy notes expectedCashPaise countedCashPaise receivedCashPaise
-     cashReceivedBy staffWriteOffPaise`,
+     cashReceivedBy acceptedDifferencePaise differenceReason staffWriteOffPaise`,
   ),
   sale: defineTable(
     'sales',

@@ -13,6 +13,8 @@ const DAY_BOOK_DEFAULTS = {
   expectedCashPaise: 0,
   countedCashPaise: null,
   receivedCashPaise: null,
+  acceptedDifferencePaise: 0,
+  differenceReason: null,
   cashReceivedBy: null,
   staffWriteOffPaise: 0,
 };

@@ -7,6 +7,7 @@ import {
   noteSchema,
 } from '../common/fieldSchemas.js';
 import { sumCountedCashPaise } from './closingAmounts.js';
+import { getCashDifferencePaise } from './dayBookCash.js';
 
 /**
  * Returns the schema of the closing form, which yields `{ countedCashPaise, notes }` and requires
@@ -25,7 +26,9 @@ export function buildCashCountSchema({ expectedCashPaise, isCountOptional }) {
     })
     .refine(
       ({ notes, countedCashPaise }) =>
-        notes || countedCashPaise === null || countedCashPaise === expectedCashPaise,
+        notes ||
+        countedCashPaise === null ||
+        getCashDifferencePaise(countedCashPaise, expectedCashPaise) === 0,
       describeRule(
         'required',
         'Expected notes when countedCashPaise differs from expectedCashPaise',

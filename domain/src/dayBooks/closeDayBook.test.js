@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestBusiness } from '../testing/createTestBusiness.js';
+import { buildItem } from '../testing/items.js';
 import { hasUnsettledCash, isLeftOpen } from './dayBookCash.js';
 
 /** The day book is closed with an expected cash of ₹50. */
@@ -77,6 +78,37 @@ test('a late cash entry unsettles a settled day book', async () => {
   await pushItem(users.staff, items.buildCollection({ amountPaise: 100 }));
 
   assert.equal(hasUnsettledCash(getRecord('dayBook')), true);
+});
+
+test('a difference under ₹1 leaves the cash settled', async () => {
+  const { updateRecord } = await createBusinessWithClosedDayBook();
+
+  assert.equal(hasUnsettledCash(await updateRecord('dayBook', { receivedCashPaise: 4901 })), false);
+});
+
+const ACCEPTED_SHORTAGE = { receivedCashPaise: 4000, differenceReason: 'Parking' };
+
+test("an admin's differenceReason settles a shortage", async () => {
+  const { updateRecord } = await createBusinessWithClosedDayBook();
+
+  assert.equal(hasUnsettledCash(await updateRecord('dayBook', ACCEPTED_SHORTAGE)), false);
+});
+
+test('a late entry unsettles the cash after an accepted difference', async () => {
+  const { updateRecord, pushItem, getRecord, items, users } =
+    await createBusinessWithClosedDayBook();
+  await updateRecord('dayBook', ACCEPTED_SHORTAGE);
+
+  await pushItem(users.staff, items.buildCollection({ amountPaise: 100 }));
+
+  assert.equal(hasUnsettledCash(getRecord('dayBook')), true);
+});
+
+test('a manager cannot accept a difference', async () => {
+  const { pushItem, users, ids } = await createBusinessWithClosedDayBook();
+  const item = buildItem('dayBook', 'update', { id: ids.dayBook, ...ACCEPTED_SHORTAGE });
+
+  assert.equal((await pushItem(users.manager, item)).code, 'FORBIDDEN');
 });
 
 test('an unclosed day book counts as left open from the next day', () => {

@@ -1,3 +1,4 @@
+import { PAISE_PER_RUPEE } from '../common/money.js';
 import { requireRecord } from '../common/records.js';
 
 /** Adds a payment, or with a negative `amountPaise` a refund, to the day book's expected cash. */
@@ -10,9 +11,25 @@ export async function addToExpectedCash(repository, dayBookId, mode, amountPaise
   });
 }
 
+/** Returns the actual less the expected cash. Under ₹1, the smallest coin in use, it is 0. */
+export function getCashDifferencePaise(actualPaise, expectedPaise) {
+  const differencePaise = actualPaise - expectedPaise;
+  return Math.abs(differencePaise) < PAISE_PER_RUPEE ? 0 : differencePaise;
+}
+
+/** Returns the difference in a day book's received cash that no admin has accepted. */
+export function getOpenDifferencePaise({
+  receivedCashPaise,
+  expectedCashPaise,
+  acceptedDifferencePaise,
+}) {
+  return getCashDifferencePaise(receivedCashPaise, expectedCashPaise + acceptedDifferencePaise);
+}
+
 /** Returns whether a closed day book's cash has not been received, or differs from the expected. */
 export function hasUnsettledCash(dayBook) {
-  return dayBook.status === 'closed' && dayBook.receivedCashPaise !== dayBook.expectedCashPaise;
+  if (dayBook.status !== 'closed') return false;
+  return dayBook.receivedCashPaise === null || getOpenDifferencePaise(dayBook) !== 0;
 }
 
 export function isLeftOpen(dayBook, today) {

@@ -39,4 +39,8 @@ export const reopenDayBookSchema = z.strictObject({
   occurredAt: timeSchema.optional(),
 });
 
-export const receiveCashSchema = z.strictObject({ id: idSchema, receivedCashPaise: amountSchema });
+export const receiveCashSchema = z.strictObject({
+  id: idSchema,
+  receivedCashPaise: amountSchema,
+  differenceReason: allowBlank(noteSchema),
+});

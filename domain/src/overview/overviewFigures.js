@@ -1,5 +1,6 @@
 import { addDays, toIndiaDate } from '../common/indiaDate.js';
 import { sumBy } from '../common/lists.js';
+import { getOpenDifferencePaise } from '../dayBooks/dayBookCash.js';
 import { canManage } from '../users/roles.js';
 
 /** A debt is overdue once it is older than this. */
@@ -54,12 +55,12 @@ export function countCheckIns({ users, dayBooks, checks }) {
 /** Totals the cash of closed `dayBooks` that is not received yet, and the differences in the rest. */
 export function summarizeUnsettledCash(dayBooks) {
   const totals = { unreceivedPaise: 0, shortPaise: 0, extraPaise: 0 };
-  for (const { expectedCashPaise, receivedCashPaise } of dayBooks) {
-    if (receivedCashPaise === null) {
-      totals.unreceivedPaise += expectedCashPaise;
+  for (const dayBook of dayBooks) {
+    if (dayBook.receivedCashPaise === null) {
+      totals.unreceivedPaise += dayBook.expectedCashPaise;
     } else {
-      totals.shortPaise += Math.max(0, expectedCashPaise - receivedCashPaise);
-      totals.extraPaise += Math.max(0, receivedCashPaise - expectedCashPaise);
+      totals.shortPaise += Math.max(0, -getOpenDifferencePaise(dayBook));
+      totals.extraPaise += Math.max(0, getOpenDifferencePaise(dayBook));
     }
   }
   return totals;

@@ -69,14 +69,15 @@ test('a check-out is not counted as a check-in', () => {
 });
 
 test('extra cash in one day book does not offset a shortage in another', () => {
-  const dayBooks = [null, 900, 1050].map((receivedCashPaise) => ({
+  const dayBooks = [null, 900, 1500].map((receivedCashPaise) => ({
     expectedCashPaise: 1000,
+    acceptedDifferencePaise: 0,
     receivedCashPaise,
   }));
 
   assert.deepEqual(summarizeUnsettledCash(dayBooks), {
     unreceivedPaise: 1000,
     shortPaise: 100,
-    extraPaise: 50,
+    extraPaise: 500,
   });
 });

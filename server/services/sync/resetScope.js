@@ -1,4 +1,5 @@
 import { addDays, toUtcTime } from '@pheri/domain/common/indiaDate.js';
+import { PAISE_PER_RUPEE } from '@pheri/domain/common/money.js';
 import {
   getIncentiveStartMonth,
   getOwnHistoryStartDate,
@@ -17,7 +18,11 @@ const matchStatus =
 const matchBoth = (first, second) => (query) => query.where(first).where(second);
 const matchUnpaid = (query) => query.where('balance_paise', '>', 0);
 const matchUnsettledCash = (query) =>
-  query.whereRaw('NOT (received_cash_paise <=> expected_cash_paise)');
+  query
+    .whereNull('received_cash_paise')
+    .orWhereRaw('ABS(received_cash_paise - expected_cash_paise - accepted_difference_paise) >= ?', [
+      PAISE_PER_RUPEE,
+    ]);
 
 function combineConditions(firstConditions, secondConditions) {
   return firstConditions.flatMap((first) =>

@@ -4,6 +4,7 @@ import {
   NOTE_DENOMINATIONS_PAISE,
   sumCountedCashPaise,
 } from '@pheri/domain/dayBooks/closingAmounts.js';
+import { getCashDifferencePaise } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -39,10 +40,11 @@ function CountResult({ expectedCashPaise }) {
   if (Number.isNaN(amountPaise) || (amountPaise === 0 && !areNotesMissing)) {
     return <Notice message={t('dayBooks.close.pending', { amountPaise: expectedCashPaise })} />;
   }
-  if (amountPaise === expectedCashPaise) {
+  const differencePaise = getCashDifferencePaise(amountPaise, expectedCashPaise);
+  if (differencePaise === 0) {
     return <Notice tone="success" message={t('dayBooks.close.matches', { amountPaise })} />;
   }
-  const difference = describeCashDifference(t, amountPaise - expectedCashPaise);
+  const difference = describeCashDifference(t, differencePaise);
   return (
     <Notice tone="warning" message={t('dayBooks.close.differs', { amountPaise, difference })} />
   );

@@ -1,4 +1,5 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
+import { getCashDifferencePaise, hasUnsettledCash } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { canManage } from '@pheri/domain/users/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ function CashLine({ label, amountPaise, expectedPaise, emptyText }) {
   if (amountPaise === null)
     return <SummaryLine label={label} value={emptyText} valueTone="warning" />;
 
-  const differencePaise = amountPaise - expectedPaise;
+  const differencePaise = getCashDifferencePaise(amountPaise, expectedPaise);
   return (
     <SummaryLine
       label={label}
@@ -57,7 +58,7 @@ export function ClosingCard({ dayBook, expectedCashPaise }) {
   const user = useCurrentUser();
   const receiver = useRecord('user', dayBook.cashReceivedBy);
   const pendingEntry = usePendingEntry(dayBook.id);
-  const isSettled = dayBook.receivedCashPaise === expectedCashPaise;
+  const isSettled = !hasUnsettledCash({ ...dayBook, expectedCashPaise });
 
   return (
     <FieldGroupCard
@@ -76,6 +77,11 @@ export function ClosingCard({ dayBook, expectedCashPaise }) {
         expectedPaise={expectedCashPaise}
         emptyText={t('dayBooks.cash.notReceived')}
       />
+      {Boolean(dayBook.differenceReason) && (
+        <FieldFrame label={t('dayBooks.cash.accepted')}>
+          <AppText>{dayBook.differenceReason}</AppText>
+        </FieldFrame>
+      )}
       {canManage(user) && (
         <AppButton
           mode={isSettled ? 'outlined' : 'filled'}

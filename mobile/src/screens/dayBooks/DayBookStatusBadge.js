@@ -1,4 +1,8 @@
-import { hasUnsettledCash, isLeftOpen } from '@pheri/domain/dayBooks/dayBookCash.js';
+import {
+  getOpenDifferencePaise,
+  hasUnsettledCash,
+  isLeftOpen,
+} from '@pheri/domain/dayBooks/dayBookCash.js';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { describeCashDifference } from './describeCashDifference.js';
@@ -7,7 +11,7 @@ const STATUS_TONES = { assigned: 'muted', open: 'info', closed: 'success' };
 
 export function DayBookStatusBadge({ dayBook, today }) {
   const { t } = useTranslation();
-  const { status, receivedCashPaise, expectedCashPaise } = dayBook;
+  const { status, receivedCashPaise } = dayBook;
 
   if (isLeftOpen(dayBook, today))
     return <StatusBadge tone="warning" label={t('dayBooks.presets.leftOpen')} />;
@@ -17,9 +21,6 @@ export function DayBookStatusBadge({ dayBook, today }) {
   if (receivedCashPaise === null)
     return <StatusBadge tone="warning" label={t('dayBooks.presets.cashDue')} />;
   return (
-    <StatusBadge
-      tone="error"
-      label={describeCashDifference(t, receivedCashPaise - expectedCashPaise)}
-    />
+    <StatusBadge tone="error" label={describeCashDifference(t, getOpenDifferencePaise(dayBook))} />
   );
 }

@@ -1,6 +1,8 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { calculateExpectedCashPaise } from '@pheri/domain/dayBooks/closingAmounts.js';
+import { getCashDifferencePaise } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { receiveCashSchema } from '@pheri/domain/dayBooks/dayBookSchemas.js';
+import { isAdmin } from '@pheri/domain/users/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +14,7 @@ import { Panel } from '../../components/Panel.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
-import { useRecord } from '../../hooks/storeHooks.js';
+import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { joinDetails } from '../../locales/joinDetails.js';
@@ -24,15 +26,17 @@ function ReceiveCashForm({ dayBook }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useClient();
+  const user = useCurrentUser();
   const employee = useRecord('user', dayBook.employeeId);
   const expectedCashPaise = calculateExpectedCashPaise(dayBook, useReviewEntries());
   const form = useSchemaForm(receiveCashSchema, {
     id: dayBook.id,
     receivedCashPaise: dayBook.receivedCashPaise ?? dayBook.countedCashPaise,
+    differenceReason: null,
   });
   const receivedCashPaise = useWatch({ control: form.control, name: 'receivedCashPaise' });
   const differencePaise = Number.isInteger(receivedCashPaise)
-    ? receivedCashPaise - expectedCashPaise
+    ? getCashDifferencePaise(receivedCashPaise, expectedCashPaise)
     : 0;
 
   async function saveReceipt(payload) {
@@ -72,6 +76,13 @@ function ReceiveCashForm({ dayBook }) {
           message={t('dayBooks.cash.differs', {
             difference: describeCashDifference(t, differencePaise),
           })}
+        />
+      )}
+      {differencePaise !== 0 && isAdmin(user) && (
+        <BoundField
+          name="differenceReason"
+          label={t('dayBooks.cash.acceptReason')}
+          hint={t('dayBooks.cash.acceptHint')}
         />
       )}
     </FormScreen>
