@@ -5,19 +5,21 @@ import { PendingBadge } from '../../components/PendingBadge.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { describeCauses, describeCheckTimes } from './attendanceTexts.js';
 
-/** `attendance` has the fields of `summarizeChecks`. Nobody counts as absent before the day ends. */
-export function AttendanceBadge({ attendance: { checkIn, unverifiedCheck }, isToday }) {
+/** `attendance` has the fields of `summarizeChecks`. Only a past workday has absences. */
+export function AttendanceBadge({ attendance: { checkIn, unverifiedCheck }, isPastWorkday }) {
   const { t } = useTranslation();
   if (unverifiedCheck)
     return <StatusBadge tone="warning" label={t('home.attendance.unverified')} />;
   if (checkIn) return <StatusBadge tone="success" label={t('attendance.present')} />;
   return (
-    <StatusBadge label={isToday ? t('home.attendance.notCheckedIn') : t('attendance.absent')} />
+    <StatusBadge
+      label={isPastWorkday ? t('attendance.absent') : t('home.attendance.notCheckedIn')}
+    />
   );
 }
 
 /** One employee's day. It opens the unverified check if there is one, and otherwise the check-in. */
-export function AttendanceRow({ attendance, isToday, title, leading, onPressWithoutCheck }) {
+export function AttendanceRow({ attendance, isPastWorkday, title, leading, onPressWithoutCheck }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { checkIn, checkOut, unverifiedCheck } = attendance;
@@ -36,7 +38,7 @@ export function AttendanceRow({ attendance, isToday, title, leading, onPressWith
       subtitle={lines.filter(Boolean).join('\n')}
       trailing={
         <PendingBadge recordId={(checkOut ?? checkIn)?.id}>
-          <AttendanceBadge attendance={attendance} isToday={isToday} />
+          <AttendanceBadge attendance={attendance} isPastWorkday={isPastWorkday} />
         </PendingBadge>
       }
       onPress={check ? openCheck : onPressWithoutCheck}

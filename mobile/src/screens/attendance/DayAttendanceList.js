@@ -47,7 +47,7 @@ export function DayAttendanceList({ header, date, onChangeDate, onSelectEmployee
   const renderRow = (row) => (
     <AttendanceRow
       attendance={row}
-      isToday={isToday}
+      isPastWorkday={!isToday}
       title={row.user.name}
       leading={<EmployeeAvatar employee={row.user} />}
       onPressWithoutCheck={() => onSelectEmployee(row.user.id)}

@@ -35,7 +35,7 @@ export function EmployeeAttendanceList({ header, userId }) {
       renderRow={(day) => (
         <AttendanceRow
           attendance={day}
-          isToday={day.date === today}
+
           title={t('attendance.day', { date: day.date })}
         />
       )}

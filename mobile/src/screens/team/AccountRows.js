@@ -42,22 +42,21 @@ function ActivationRow({ employee: { id, name, active }, overview }) {
     showToast(active ? t('team.deactivation.done', { name }) : t('team.reactivated', { name }));
   });
 
-  if (!active)
-    return (
-      <ListRow
-        icon="account-check-outline"
-        iconTone="success"
-        title={t('team.reactivate')}
-        onPress={toggleActive}
-      />
-    );
+  const rowProps = active
+    ? {
+        icon: 'account-off-outline',
+        iconTone: 'error',
+        titleTone: 'error',
+        title: t('team.deactivation.action'),
+      }
+    : { icon: 'account-check-outline', iconTone: 'success', title: t('team.reactivate') };
+
   return (
     <ListRow
-      icon="account-off-outline"
-      iconTone="error"
-      titleTone="error"
-      title={t('team.deactivation.action')}
-      onPress={toggleActive}
+      {...rowProps}
+      onPress={() => {
+        toggleActive();
+      }}
     />
   );
 }

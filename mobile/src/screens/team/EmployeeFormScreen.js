@@ -103,12 +103,27 @@ function EditEmployeeForm({ employee }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useClient();
+  const { askConfirmation } = useDialogs();
+  const user = useCurrentUser();
   const { form, buildIntent } = useRecordForm('user', updateUserSchema, employee, EMPTY_DETAILS);
 
+  function confirmOwnDemotion() {
+    return askConfirmation({
+      title: t('team.ownDemotion.title'),
+      message: t('team.ownDemotion.message'),
+      confirmLabel: t('team.ownDemotion.confirm'),
+      isDestructive: true,
+    });
+  }
+
   async function saveEmployee(values) {
+    const isOwnDemotion = employee.id === user.id && values.role !== user.role;
+    if (isOwnDemotion && !(await confirmOwnDemotion())) return;
     await store.saveItem(buildIntent(values));
     showToast(t('common.saved'));
-    navigation.goBack();
+    // The new role may not be allowed on the screens below this one.
+    if (isOwnDemotion) navigation.popToTop();
+    else navigation.goBack();
   }
 
   return (

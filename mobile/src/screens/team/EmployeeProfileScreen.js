@@ -1,7 +1,6 @@
 import { summarizeChecks } from '@pheri/domain/attendance/attendanceDays.js';
 import { getMonth, getMonthRange } from '@pheri/domain/common/indiaDate.js';
 import { sortByName } from '@pheri/domain/common/lists.js';
-import { formatInteger, formatShortMoney } from '@pheri/domain/common/money.js';
 import { canManageRole } from '@pheri/domain/users/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
 import { IconAction } from '../../components/IconAction.js';
 import { ListRow } from '../../components/ListRow.js';
-import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
 import { Notice } from '../../components/Notice.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
 import { LoadingIndicator } from '../../components/RemoteStatus.js';
@@ -32,6 +30,7 @@ import { joinDetails } from '../../locales/joinDetails.js';
 import { describeCheckTimes } from '../attendance/attendanceTexts.js';
 import { describeLastSync } from '../home/describeLastSync.js';
 import { DeletedRecord } from '../products/DeletedRecord.js';
+import { PerformanceTiles } from '../reports/PerformanceTiles.js';
 import { useReport } from '../reports/useReport.js';
 import { describeVisitDays } from '../routes/weekdays.js';
 import { AccountRows } from './AccountRows.js';
@@ -84,7 +83,7 @@ function ContactRows({ employee, overview }) {
   );
 }
 
-function MonthPerformance({ filter, onOpen }) {
+function MonthPerformance({ filter }) {
   const { t } = useTranslation();
   const { report, query } = useReport('employee-performance', filter);
 
@@ -100,35 +99,8 @@ function MonthPerformance({ filter, onOpen }) {
     );
   }
   if (!report) return <LoadingIndicator />;
-
-  const { totals } = report;
-  return (
-    <MetricTiles>
-      <MetricTile
-        label={t('reports.fields.totalPaise')}
-        value={formatShortMoney(totals.totalPaise)}
-        onPress={onOpen}
-      />
-      <MetricTile
-        edge="success"
-        label={t('reports.fields.receivedPaise')}
-        value={formatShortMoney(totals.receivedPaise)}
-        onPress={onOpen}
-      />
-      <MetricTile
-        edge="info"
-        label={t('reports.fields.visitCount')}
-        value={formatInteger(totals.visitCount)}
-        onPress={onOpen}
-      />
-      <MetricTile
-        edge="warning"
-        label={t('reports.fields.presentDayCount')}
-        value={formatInteger(totals.presentDayCount)}
-        onPress={onOpen}
-      />
-    </MetricTiles>
-  );
+  if (report.rows.length === 0) return <AppText tone="muted">{t('team.noEntries')}</AppText>;
+  return <PerformanceTiles type="employee-performance" filter={filter} />;
 }
 
 function WorkSection({ employeeId }) {
@@ -151,7 +123,7 @@ function WorkSection({ employeeId }) {
       <AppText variant="strong" role="heading">
         {t('team.thisMonth')}
       </AppText>
-      <MonthPerformance filter={filter} onOpen={openReport} />
+      <MonthPerformance filter={filter} />
       <RowGroup>
         <ListRow
           icon="book-open-variant"

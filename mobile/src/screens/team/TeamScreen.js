@@ -26,7 +26,7 @@ function EmployeeBadge({ employee, attendance }) {
   const { t } = useTranslation();
   if (!employee.active) return <StatusBadge label={t('common.inactive')} />;
   if (!attendance) return <AppIcon name="chevron-right" />;
-  return <AttendanceBadge attendance={attendance} isToday />;
+  return <AttendanceBadge attendance={attendance} />;
 }
 
 export default function TeamScreen({ navigation }) {
