@@ -60,3 +60,12 @@ test.each([
 
   expect(onRefusal).not.toHaveBeenCalled();
 });
+
+test('an HTML page in answer to a refresh leaves the refresh token unchanged', async () => {
+  const { api, answerRefresh } = createExpiredClient();
+  answerRefresh.mockResolvedValue({ status: 200, data: '<html>Back soon</html>' });
+
+  await expect(api.getJson('/first')).rejects.toThrow();
+
+  expect(api.getRefreshToken()).toBe('refresh');
+});

@@ -19,6 +19,10 @@ export async function sendRequest({ apiUrl, httpAdapter }, request) {
       timeout: TIMEOUT_MS,
       ...request,
     });
+    // A proxy's own page or a truncated body also arrives with status 200.
+    if (!request.responseType && typeof response.data !== 'object') {
+      throw new Error(`The response to ${request.url} is not JSON`);
+    }
     return response.data;
   } catch (error) {
     throw toApiError(error);

@@ -58,11 +58,19 @@ export function createMediaStore({ services, api, userCipher, userId }) {
     await files.remove('documents', path);
   }
 
-  const listPendingFiles = () => files.listNames('documents', directory);
+  /** Returns the names of the files that wait for upload, without the truncated ones. */
+  async function listPendingFiles() {
+    const fileNames = [];
+    for (const fileName of await files.listNames('documents', directory)) {
+      const encryptedBytes = await files.readBytes('documents', `${directory}/${fileName}`);
+      if (encryptedBytes && (await decryptOrNull(encryptedBytes))) fileNames.push(fileName);
+    }
+    return fileNames;
+  }
 
   /** Uploads the waiting files. One that the server refuses stays, and does not stop the others. */
   async function uploadPendingFiles() {
-    for (const fileName of await listPendingFiles()) {
+    for (const fileName of await files.listNames('documents', directory)) {
       try {
         await uploadFile(fileName);
       } catch (error) {

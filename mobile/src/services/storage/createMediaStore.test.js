@@ -56,3 +56,21 @@ test('a file that the system cleared is read from the server', async () => {
 
   expect(Buffer.from(bytes).toString()).toBe(IMAGE_TEXT);
 });
+
+test('a file still waits after an HTML page with status 200 answers its upload', async () => {
+  const { disk, syncEngine, sendRequest } = await saveSignature();
+  sendRequest.mockResolvedValueOnce({ status: 200, data: '<html>Back soon</html>' });
+
+  await syncEngine.uploadMedia();
+
+  expect(listRoots(disk)).toEqual(['documents']);
+});
+
+test('a truncated file is not listed as waiting', async () => {
+  const { disk, mediaStore } = await saveSignature();
+  const [[path, storedBytes]] = disk.files;
+
+  disk.files.set(path, storedBytes.slice(0, -1));
+
+  expect(await mediaStore.listPendingFiles()).toEqual([]);
+});
