@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_PAISE, MAX_QTY } from '../common/limits.js';
+import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_QTY } from '../common/limits.js';
 import { BASIS_POINTS_IN_WHOLE, parseHundredths } from '../common/money.js';
 import { CellError } from './rowErrors.js';
 import { normalizeUnit } from './textKeys.js';
@@ -49,10 +49,16 @@ export function parseBalance(text) {
   return { amountPaise, sign: /cr/i.test(side) ? -1 : 1 };
 }
 
+export function parseUnit(text) {
+  const unit = normalizeUnit(text);
+  if (unit.length > MAX_NAME_LENGTH) throw new CellError('TEXT_TOO_LONG');
+  return unit;
+}
+
 /** Returns `{ qty, unit }`, as in '12.5 kg'. `qty` may be fractional, since it may count cases. */
 export function parseQuantity(text) {
   const [, number, unit] = QUANTITY_PATTERN.exec(text);
-  return { qty: Number(normalizeDecimal(number)), unit: unit && normalizeUnit(unit) };
+  return { qty: Number(normalizeDecimal(number)), unit: unit && parseUnit(unit) };
 }
 
 /** Returns undefined for 0, which exports write for a product that has no case. */

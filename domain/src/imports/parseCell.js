@@ -1,4 +1,4 @@
-import { gstinSchema, phoneSchema } from '../common/fieldSchemas.js';
+import { gstinSchema, nameSchema, phoneSchema } from '../common/fieldSchemas.js';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../common/limits.js';
 import { STATE_NAMES } from '../common/states.js';
 import { createProductSchema } from '../products/productSchemas.js';
@@ -8,10 +8,11 @@ import {
   parseCaseSize,
   parseQuantity,
   parseTaxRate,
+  parseUnit,
   toAsciiDigits,
 } from './numberParsers.js';
 import { CellError } from './rowErrors.js';
-import { normalizeUnit, toLabelKey } from './textKeys.js';
+import { toLabelKey } from './textKeys.js';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!)$/;
 const SCIENTIFIC_PATTERN = /^\d(\.\d+)?e\+\d+$/i;
@@ -74,10 +75,10 @@ function parseState(text) {
 }
 
 const CELL_PARSERS = {
-  name: (text) => text,
+  name: (text) => parseWithSchema(nameSchema, text.normalize(), 'TEXT_TOO_LONG'),
   address: (text) => text,
   code: parseCode,
-  unit: normalizeUnit,
+  unit: parseUnit,
   amount: parseAmount,
   balance: parseBalance,
   balanceSign: parseBalanceSign,

@@ -1,6 +1,7 @@
 import { sumBy } from '../common/lists.js';
 import { RuleError } from '../common/RuleError.js';
 import { buildLayout } from './buildLayout.js';
+import { convertDecimalCommas } from './convertDecimalCommas.js';
 import { createFileError } from './createFileError.js';
 import { EMPTY_HEADER, findBestMatch, findHeader } from './findHeader.js';
 import { IMPORT_FIELDS } from './importFields.js';
@@ -69,7 +70,7 @@ export function parseSheets(sheets, options, { maxImportRowCount, maxImportError
     sheet.isDelimited && hasHeader && cells.slice(header.labels.length).some(Boolean);
 
   const rows = [];
-  for (const dataRow of dataRows) {
+  for (const dataRow of convertDecimalCommas(kind, dataRows, layout.columnMapping)) {
     if (isTotalRow(dataRow, layout.columnMapping) || isHeaderRow(dataRow)) {
       layout.skippedRowNumbers.push(dataRow.rowNumber);
       continue;

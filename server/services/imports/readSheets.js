@@ -23,9 +23,7 @@ async function readAllSheets(bytes, kind, limits) {
     const { readWorkbook } = await import('./readWorkbook.js');
     return readWorkbook(bytes, limits);
   }
-  if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw createFileError(fileType ? 'unsupportedType' : 'notUtf8');
-  }
+  if (!isUtf8(bytes) || bytes.includes(0)) throw createFileError('notUtf8');
 
   const text = new TextDecoder().decode(bytes);
   // Some billing programs write HTML or XML under the name .xls.
