@@ -118,6 +118,16 @@ test('recalculation removes the unapproved incentives of a deleted rule', async 
   assert.deepEqual(await calculateIncentives(), []);
 });
 
+test('an approval is refused if the amount differs from expectedAmountPaise', async () => {
+  const { calculateIncentives, pushItem, users } = await createBusinessWithRule();
+  const [{ id, amountPaise }] = await calculateIncentives();
+  const payload = { id, status: 'approved', expectedAmountPaise: amountPaise - 100 };
+
+  const { code } = await pushItem(users.manager, buildItem('incentive', 'update', payload));
+
+  assert.equal(code, 'INVALID_STATE');
+});
+
 test('a manager cannot approve their own incentive', async () => {
   const { calculateIncentives, setStatus, users } = await createBusinessWithRule();
   const [incentive] = await calculateIncentives(users.manager);

@@ -24,5 +24,7 @@ export const calculateIncentivesSchema = z.strictObject({ month: monthSchema });
 export const updateIncentiveSchema = z.strictObject({
   id: idSchema,
   status: z.enum(['approved', 'paid']),
+  // The amount that the user saw when deciding.
+  expectedAmountPaise: amountSchema.optional(),
   occurredAt: timeSchema.optional(),
 });

@@ -12,8 +12,13 @@ function assertIncentiveStatus(incentive, expectedStatus) {
   throw new RuleError('INVALID_STATE', message, { cause: 'incentiveStatus' });
 }
 
-export async function updateIncentive(repository, { id, status }, context) {
+export async function updateIncentive(repository, { id, status, expectedAmountPaise }, context) {
   const incentive = await requireRecord(repository, 'incentive', id);
+  const { amountPaise } = incentive;
+  if (expectedAmountPaise !== undefined && expectedAmountPaise !== amountPaise) {
+    const message = `amountPaise ${amountPaise} differs from expectedAmountPaise ${expectedAmountPaise}`;
+    throw new RuleError('INVALID_STATE', message, { cause: 'recalculated', amountPaise });
+  }
 
   if (status === 'paid') {
     assertIncentiveStatus(incentive, 'approved');

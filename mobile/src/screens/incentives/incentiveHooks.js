@@ -76,7 +76,11 @@ export function useIncentiveActions() {
     if (!isConfirmed) return;
 
     await store.saveItems(
-      incentives.map(({ id }) => ({ entity: 'incentive', op: 'update', payload: { id, status } })),
+      incentives.map(({ id, amountPaise }) => ({
+        entity: 'incentive',
+        op: 'update',
+        payload: { id, status, expectedAmountPaise: amountPaise },
+      })),
     );
     showToast(t('common.saved'));
   }
