@@ -214,3 +214,14 @@ for (const [description, qty] of [
     assert.equal(getRecord('dayBook').expectedCashPaise, 19_000);
   });
 }
+
+test('cash counts once when both a manager and the author edit and resend a sale', async () => {
+  const { rejectedItem, pushItem, getRecord, items, users } = await createBusinessWithReviewItem();
+  const resendSale = (user, qty) =>
+    pushItem(user, items.buildSale({ ...rejectedItem.payload, lines: [items.buildLine({ qty })] }));
+
+  await resendSale(users.manager, 12);
+  await resendSale(users.staff, 10);
+
+  assert.equal(getRecord('dayBook').expectedCashPaise, 20_000);
+});

@@ -12,6 +12,14 @@ export function buildServerContext({ user, now, createId }) {
   return { user, now, createId, formatDocumentNumber: formatFinalNumber, storeNotification };
 }
 
+/** An item in the user's day book may be their own entry, which a manager has edited and resent. */
+async function canReplaceItem(repository, user, reviewItem) {
+  if (canDecideReviewItem(user, reviewItem)) return true;
+  if (!reviewItem.dayBookId) return false;
+  const dayBook = await repository.getRecord('dayBook', reviewItem.dayBookId);
+  return dayBook.employeeId === user.id;
+}
+
 /** "Edit and resend": a new item that creates the same record discards the one in review. */
 async function discardReplacedItems(repository, item, context) {
   const recordId = idSchema.safeParse(item.payload?.id).data;
@@ -19,7 +27,7 @@ async function discardReplacedItems(repository, item, context) {
 
   for (const reviewItem of await repository.listRecords('openReviewItemsByRecord', recordId)) {
     const isSameOperation = reviewItem.entity === item.entity && reviewItem.op === item.op;
-    if (isSameOperation && canDecideReviewItem(context.user, reviewItem)) {
+    if (isSameOperation && (await canReplaceItem(repository, context.user, reviewItem))) {
       const decision = { status: 'discarded', reason: RESENT_REASON };
       await closeReviewItem(repository, context, reviewItem, decision);
     }
