@@ -1,7 +1,6 @@
 import { addDays } from '../common/indiaDate.js';
 import { groupBy, sortBy, sortByName } from '../common/lists.js';
 import { canManage } from '../users/roles.js';
-import { MAX_VERIFIED_ACCURACY_M } from './createAttendance.js';
 
 /** Returns `{ checkIn, checkOut, unverifiedCheck }` from one user's `checks` of one day. */
 export function summarizeChecks(checks = []) {
@@ -44,14 +43,4 @@ export function listEmployeeDays(checks, today) {
     days.push({ date, ...summarizeChecks(checksByDate.get(date)) });
   }
   return days;
-}
-
-/** Returns every reason why a check is unverified. */
-export function listUnverifiedCauses({ distanceM, radiusM, accuracyM, isMocked }) {
-  return [
-    isMocked && 'mocked',
-    distanceM === null && 'noReference',
-    distanceM > radiusM && 'tooFar',
-    accuracyM > MAX_VERIFIED_ACCURACY_M && 'inaccurate',
-  ].filter(Boolean);
 }

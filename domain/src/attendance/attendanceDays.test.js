@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  listDayAttendance,
-  listEmployeeDays,
-  listUnverifiedCauses,
-  summarizeChecks,
-} from './attendanceDays.js';
+import { listDayAttendance, listEmployeeDays, summarizeChecks } from './attendanceDays.js';
+import { listUnverifiedCauses } from './listUnverifiedCauses.js';
 
 const USERS = [
   { id: 'sunil', name: 'Sunil', role: 'staff', active: true },

@@ -1,4 +1,4 @@
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 

@@ -7,8 +7,7 @@ import { findDayBook, startDayBook } from '../dayBooks/dayBookAccess.js';
 import { sortRouteCustomers } from '../routes/sortRouteCustomers.js';
 import { joinKey } from '../sync/queries.js';
 import { calculateDistanceM } from './calculateDistanceM.js';
-
-export const MAX_VERIFIED_ACCURACY_M = 100;
+import { listUnverifiedCauses } from './listUnverifiedCauses.js';
 
 async function assertCheckOrder(repository, userId, date, kind) {
   const checks = await repository.listRecords('attendanceByUserDate', joinKey(userId, date));
@@ -58,22 +57,21 @@ export async function createAttendance(repository, { isMocked = false, ...payloa
   const dayBook = await findDayBook(repository, userId, date);
   const firstCustomer = await findFirstCustomer(repository, dayBook);
   const reference = findNearestReference(payload, business, firstCustomer);
-  const verified =
-    reference !== undefined &&
-    reference.distanceM <= business.attendanceRadiusM &&
-    payload.accuracyM <= MAX_VERIFIED_ACCURACY_M &&
-    !isMocked;
+  const check = {
+    ...payload,
+    isMocked,
+    distanceM: reference?.distanceM ?? null,
+    radiusM: business.attendanceRadiusM,
+  };
+  const verified = listUnverifiedCauses(check).length === 0;
 
   repository.putRecord('attendance', {
-    ...payload,
+    ...check,
     userId,
     date,
     at: time,
     receivedAt: context.receivedAt,
-    isMocked,
     verified,
-    distanceM: reference?.distanceM ?? null,
-    radiusM: business.attendanceRadiusM,
     referenceLat: reference?.lat ?? null,
     referenceLng: reference?.lng ?? null,
     referenceCustomerName: reference?.customerName ?? null,

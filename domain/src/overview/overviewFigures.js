@@ -1,7 +1,7 @@
+import { getExpectedUserIds } from '../attendance/attendanceDays.js';
 import { addDays, toIndiaDate } from '../common/indiaDate.js';
 import { sumBy } from '../common/lists.js';
 import { getOpenDifferencePaise } from '../dayBooks/dayBookCash.js';
-import { canManage } from '../users/roles.js';
 
 /** A debt is overdue once it is older than this. */
 export const OVERDUE_DAY_COUNT = 30;
@@ -34,20 +34,13 @@ export function summarizeDues(customers) {
   };
 }
 
-/**
- * Counts one day's check-ins. Active staff are expected to check in, and so is a manager or admin
- * who has one of that day's `dayBooks` or `checks`.
- */
+/** Counts the check-ins among one day's `checks`. */
 export function countCheckIns({ users, dayBooks, checks }) {
   const checkIns = checks.filter((check) => check.kind === 'in');
-  const expectedIds = new Set([
-    ...users.filter((user) => user.active && !canManage(user)).map((user) => user.id),
-    ...dayBooks.map((dayBook) => dayBook.employeeId),
-    ...checkIns.map((check) => check.userId),
-  ]);
+
   return {
     checkedInCount: checkIns.length,
-    expectedCount: expectedIds.size,
+    expectedCount: getExpectedUserIds({ users, dayBooks, checks }).size,
     unverifiedCount: checkIns.filter((check) => !check.verified).length,
   };
 }

@@ -8,7 +8,7 @@ export function hasReturnableGoods(sale) {
   return sale.status === 'delivered' && sale.lines.some((line) => getReturnableQty(line) > 0);
 }
 
-function isCancellable(business, sale) {
+function allowsCancellation(business, sale) {
   const hasReturns = sale.lines.some((line) => line.returnedQty > 0);
   return sale.status !== 'cancelled' && !hasReturns && !isDateLocked(business, sale.date);
 }
@@ -27,7 +27,7 @@ function canCancelWithoutApproval(user, sale, saleDayBook) {
 export function getSaleActions({ user, business, sale, customer, saleDayBook, ownDayBook }) {
   const isOnRoute = Boolean(customer);
   const canTakeMoney = canManage(user) || (Boolean(ownDayBook) && canAddEntries(user, ownDayBook));
-  const mayCancel = isCancellable(business, sale) && canRequestCancellation(user, sale);
+  const mayCancel = allowsCancellation(business, sale) && canRequestCancellation(user, sale);
   const needsApproval = !canCancelWithoutApproval(user, sale, saleDayBook);
 
   return {

@@ -1,3 +1,5 @@
+import { sortByName } from '@pheri/domain/common/lists.js';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useClient } from '../context/ClientContext.js';
 
@@ -22,6 +24,16 @@ export function useRecords(entity) {
 
 export function useRecordsBy(entity, field, value) {
   return useTable(entity).listRecordsBy(field, value);
+}
+
+export function useSortedRecords(entity) {
+  const records = useRecords(entity);
+  return useMemo(() => sortByName(records), [records]);
+}
+
+/** Returns the records of `entity` as the options of a picker or of chips. */
+export function useRecordOptions(entity) {
+  return useSortedRecords(entity).map(({ id, name }) => ({ value: id, label: name }));
 }
 
 export function useCurrentUser() {

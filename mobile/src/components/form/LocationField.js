@@ -1,4 +1,4 @@
-import { MAX_VERIFIED_ACCURACY_M } from '@pheri/domain/attendance/createAttendance.js';
+import { MAX_VERIFIED_ACCURACY_M } from '@pheri/domain/attendance/listUnverifiedCauses.js';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

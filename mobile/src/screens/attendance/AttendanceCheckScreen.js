@@ -1,5 +1,7 @@
-import { listUnverifiedCauses } from '@pheri/domain/attendance/attendanceDays.js';
-import { MAX_VERIFIED_ACCURACY_M } from '@pheri/domain/attendance/createAttendance.js';
+import {
+  listUnverifiedCauses,
+  MAX_VERIFIED_ACCURACY_M,
+} from '@pheri/domain/attendance/listUnverifiedCauses.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.js';
@@ -12,9 +14,9 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
 import { usePendingEntry, useRecord } from '../../hooks/storeHooks.js';
-import { describeCheck, describeDistance } from '../home/describeCheck.js';
+import { useDayChecks } from '../../hooks/useDayAttendance.js';
+import { describeCheck, describeDistance } from '../../locales/attendanceTexts.js';
 import { CheckMap } from './CheckMap.js';
-import { useDayChecks } from './useDayAttendance.js';
 
 // About one metre.
 const COORDINATE_DIGIT_COUNT = 5;

@@ -1,22 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AttendanceBadge } from '../../components/AttendanceBadge.js';
 import { ListRow } from '../../components/ListRow.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
-import { StatusBadge } from '../../components/StatusBadge.js';
-import { describeCauses, describeCheckTimes } from './attendanceTexts.js';
-
-/** `attendance` has the fields of `summarizeChecks`. Only a past workday has absences. */
-export function AttendanceBadge({ attendance: { checkIn, unverifiedCheck }, isPastWorkday }) {
-  const { t } = useTranslation();
-  if (unverifiedCheck)
-    return <StatusBadge tone="warning" label={t('home.attendance.unverified')} />;
-  if (checkIn) return <StatusBadge tone="success" label={t('attendance.present')} />;
-  return (
-    <StatusBadge
-      label={isPastWorkday ? t('attendance.absent') : t('home.attendance.notCheckedIn')}
-    />
-  );
-}
+import { describeCauses, describeCheckTimes } from '../../locales/attendanceTexts.js';
 
 /** One employee's day. It opens the unverified check if there is one, and otherwise the check-in. */
 export function AttendanceRow({ attendance, isPastWorkday, title, leading, onPressWithoutCheck }) {

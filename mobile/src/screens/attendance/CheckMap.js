@@ -10,7 +10,7 @@ import { Column, Row } from '../../components/Flex.js';
 import { IconAction } from '../../components/IconAction.js';
 import { Panel } from '../../components/Panel.js';
 import { SPACING } from '../../constants/theme.js';
-import { describeCheck, describeDistance } from '../home/describeCheck.js';
+import { describeCheck, describeDistance } from '../../locales/attendanceTexts.js';
 import { MapShapes } from './MapShapes.js';
 
 const MAP_HEIGHT = 280;

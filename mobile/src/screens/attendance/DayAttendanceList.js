@@ -1,5 +1,6 @@
 import { addDays } from '@pheri/domain/common/indiaDate.js';
 import { useTranslation } from 'react-i18next';
+import { EmployeeAvatar } from '../../components/EmployeeAvatar.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Flex.js';
 import { DateField } from '../../components/form/DateField.js';
@@ -8,10 +9,9 @@ import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RemoteStatus } from '../../components/RemoteStatus.js';
 import { SPACING } from '../../constants/theme.js';
+import { useDayAttendance } from '../../hooks/useDayAttendance.js';
 import { useToday } from '../../hooks/useToday.js';
-import { EmployeeAvatar } from '../team/EmployeeAvatar.js';
 import { AttendanceRow } from './AttendanceRow.js';
-import { useDayAttendance } from './useDayAttendance.js';
 
 const getRowKey = (row) => row.user.id;
 

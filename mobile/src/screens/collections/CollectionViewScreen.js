@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
+import { CustomerRow } from '../../components/CustomerRow.js';
+import { DetailsPanel } from '../../components/DocumentPanels.js';
 import { COLLECTION_MODE_ICONS } from '../../components/EntryRow.js';
 import { Column } from '../../components/Flex.js';
 import { IconCircle } from '../../components/IconCircle.js';
 import { MediaImage } from '../../components/MediaImage.js';
+import { MissingDocument } from '../../components/MissingDocument.js';
 import { Notice } from '../../components/Notice.js';
 import { Panel } from '../../components/Panel.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
@@ -23,9 +26,6 @@ import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
 import { useBusiness, useCurrentUser, usePendingEntry, useRecord } from '../../hooks/storeHooks.js';
 import { buildReceiptDocument } from '../../services/documents/buildReceiptDocument.js';
 import { shareDocument } from '../../services/documents/shareDocument.js';
-import { CustomerRow } from '../customers/CustomerRow.js';
-import { DetailsPanel } from '../invoices/DocumentPanels.js';
-import { MissingDocument } from '../invoices/MissingDocument.js';
 import { useSettledLines } from './useSettledLines.js';
 
 function ReverseButton({ collection }) {

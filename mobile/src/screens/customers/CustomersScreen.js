@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton.js';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
+import { CustomerRow } from '../../components/CustomerRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { RecordList } from '../../components/RecordList.js';
@@ -13,7 +14,6 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useCurrentUser, useRecords } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { CustomerRow } from './CustomerRow.js';
 
 const FILTERS = {
   all: (customer) => customer.active || customer.balancePaise !== 0,

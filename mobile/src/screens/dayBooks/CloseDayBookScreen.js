@@ -18,11 +18,11 @@ import { useDialogs } from '../../context/DialogContext.js';
 import { useServices } from '../../context/RuntimeContext.js';
 import { useCurrentUser } from '../../hooks/storeHooks.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { describeCashDifference } from '../../locales/describeCashDifference.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { CashCountCard } from './CashCountCard.js';
 import { DayBookLoader } from './DayBookLoader.js';
 import { DayBookTotals } from './DayBookTotals.js';
-import { describeCashDifference } from './describeCashDifference.js';
 import { useDayBookDetails } from './useDayBookDetails.js';
 
 function CountResult({ expectedCashPaise }) {

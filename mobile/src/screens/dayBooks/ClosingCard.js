@@ -9,8 +9,8 @@ import { FieldFrame } from '../../components/form/FieldFrame.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { useCurrentUser, usePendingEntry, useRecord } from '../../hooks/storeHooks.js';
+import { describeCashDifference } from '../../locales/describeCashDifference.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeCashDifference } from './describeCashDifference.js';
 
 /** A counted or received amount with its difference from `expectedPaise`, or `emptyText` if null. */
 function CashLine({ label, amountPaise, expectedPaise, emptyText }) {

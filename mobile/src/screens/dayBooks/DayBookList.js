@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
+import { DayBookStatusBadge } from '../../components/DayBookStatusBadge.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
@@ -14,10 +15,9 @@ import { RecordList } from '../../components/RecordList.js';
 import { OlderRecordsFooter } from '../../components/RemoteStatus.js';
 import { useRecordHistory } from '../../hooks/remoteHooks.js';
 import { useCurrentUser, useRecord, useRecords, useStoreState } from '../../hooks/storeHooks.js';
+import { useCachedEntries } from '../../hooks/useDayBookEntries.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { mergeRecords } from '../../services/mergeRecords.js';
-import { DayBookStatusBadge } from './DayBookStatusBadge.js';
-import { useCachedEntries } from './useDayBookEntries.js';
 
 const STATUS_PRESETS = { cashDue: hasUnsettledCash, leftOpen: isLeftOpen };
 

@@ -5,6 +5,7 @@ import { AppButton } from '../../components/AppButton.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Flex.js';
 import { IconAction } from '../../components/IconAction.js';
+import { LeftOpenNotice } from '../../components/LeftOpenNotice.js';
 import { SyncingScrollBody } from '../../components/ScrollBody.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { useCurrentUser } from '../../hooks/storeHooks.js';
@@ -15,7 +16,6 @@ import { DayBookBody } from './DayBookBody.js';
 import { DayBookFilterAction } from './DayBookFilterAction.js';
 import { DayBookList } from './DayBookList.js';
 import { DayBookMenu } from './DayBookMenu.js';
-import { LeftOpenNotice } from './LeftOpenNotice.js';
 import { describeProgress, useDayBookDetails } from './useDayBookDetails.js';
 import { useDayBookFilters } from './useDayBookFilters.js';
 

@@ -17,10 +17,10 @@ import { useClient } from '../../context/ClientContext.js';
 import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { describeCashDifference } from '../../locales/describeCashDifference.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { ClosingCount } from './ClosingCard.js';
 import { DayBookLoader } from './DayBookLoader.js';
-import { describeCashDifference } from './describeCashDifference.js';
 
 function ReceiveCashForm({ dayBook }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { calculateExpectedCashPaise } from '@pheri/domain/dayBooks/closingAmounts.js';
 import { useMemo } from 'react';
+import { useDayBookEntries } from '../../hooks/useDayBookEntries.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
+import { useStops } from '../../hooks/useStops.js';
 import { listEntryRows } from './EntryList.js';
-import { useDayBookEntries } from './useDayBookEntries.js';
-import { useStops } from './useStops.js';
 
 /** Returns everything that the screens of one day book show. */
 export function useDayBookDetails(dayBook) {

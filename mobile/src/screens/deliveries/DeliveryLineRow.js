@@ -1,12 +1,12 @@
 import { getPieceQty } from '@pheri/domain/sales/saleQuantities.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow.js';
+import { ReturnEntryFields } from '../../components/ReturnEntryFields.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
+import { describeFreeGoods, describeLineQty } from '../../locales/invoiceTexts.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeFreeGoods, describeLineQty } from '../../services/documents/invoiceTexts.js';
-import { ReturnEntryFields } from '../returns/ReturnEntryFields.js';
 
 /** A line to hand over. With a `refusal`, a return entry, it edits how much the shop refused. */
 export function DeliveryLineRow({ line, refusal, onChange }) {

@@ -1,3 +1,4 @@
+import { listUnverifiedCauses } from '@pheri/domain/attendance/listUnverifiedCauses.js';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
@@ -14,8 +15,8 @@ import { useServices } from '../../context/RuntimeContext.js';
 import { useCurrentUser, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useEntryDayBook } from '../../hooks/useEntryDayBook.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeCheck, describeDistance } from '../../locales/attendanceTexts.js';
 import { describeError } from '../../locales/describeError.js';
-import { describeCheck, describeUnverifiedCause } from './describeCheck.js';
 import { useAttendanceCheck } from './useAttendanceCheck.js';
 
 function UnverifiedCheckSheet({ check, onRetry, onSave, onClose }) {
@@ -24,7 +25,16 @@ function UnverifiedCheckSheet({ check, onRetry, onSave, onClose }) {
     <BottomSheet title={t('home.attendance.unverifiedTitle')} onClose={onClose}>
       <ScrollBody>
         <Notice tone="warning" icon="map-marker-alert-outline" message={describeCheck(t, check)} />
-        <AppText>{describeUnverifiedCause(t, check)}</AppText>
+        {listUnverifiedCauses(check).map((cause) => (
+          <AppText key={cause}>
+            {t(`home.attendance.causes.${cause}`, {
+              distance: describeDistance(
+                t,
+                cause === 'inaccurate' ? check.accuracyM : check.radiusM,
+              ),
+            })}
+          </AppText>
+        ))}
         <AppText tone="muted">{t('home.attendance.unverifiedHint')}</AppText>
       </ScrollBody>
       <ActionBar>

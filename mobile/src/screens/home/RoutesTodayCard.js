@@ -12,11 +12,11 @@ import { Panel } from '../../components/Panel.js';
 import { ProgressTrack } from '../../components/ProgressTrack.js';
 import { SPACING } from '../../constants/theme.js';
 import { useRecord, useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
+import { useCachedEntries } from '../../hooks/useDayBookEntries.js';
+import { useStops } from '../../hooks/useStops.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeLastSync } from '../../locales/describeLastSync.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useCachedEntries } from '../dayBooks/useDayBookEntries.js';
-import { useStops } from '../dayBooks/useStops.js';
-import { describeLastSync } from './describeLastSync.js';
 
 function RouteProgressRow({ dayBook, overview }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { summarizeDues } from '@pheri/domain/overview/overviewFigures.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { LeftOpenNotice } from '../../components/LeftOpenNotice.js';
 import { ListRow } from '../../components/ListRow.js';
 import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
 import { Panel } from '../../components/Panel.js';
@@ -12,7 +13,6 @@ import { useCurrentUser, useRecordsBy, useTable } from '../../hooks/storeHooks.j
 import { useEntryDayBook } from '../../hooks/useEntryDayBook.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { describeError } from '../../locales/describeError.js';
-import { LeftOpenNotice } from '../dayBooks/LeftOpenNotice.js';
 import { UnfinishedSales } from '../sales/UnfinishedSales.js';
 import { AttendanceCard } from './AttendanceCard.js';
 import { TodayDayBookCard } from './TodayDayBookCard.js';

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
+import { DayBookStatusBadge } from '../../components/DayBookStatusBadge.js';
 import { Column, Row } from '../../components/Flex.js';
 import { Panel } from '../../components/Panel.js';
 import { ProgressTrack } from '../../components/ProgressTrack.js';
 import { SPACING } from '../../constants/theme.js';
-import { DayBookStatusBadge } from '../dayBooks/DayBookStatusBadge.js';
-import { useCachedEntries } from '../dayBooks/useDayBookEntries.js';
-import { useStops } from '../dayBooks/useStops.js';
+import { useCachedEntries } from '../../hooks/useDayBookEntries.js';
+import { useStops } from '../../hooks/useStops.js';
 
 export function TodayDayBookCard({ dayBook, onOpen }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { DetailsPanel, TotalsPanel } from '../../components/DocumentPanels.js';
 import { EntryRow } from '../../components/EntryRow.js';
 import { MediaImage } from '../../components/MediaImage.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
-import { listSettlementLines, listTotalLines } from '../../services/documents/invoiceTexts.js';
-import { DetailsPanel, TotalsPanel } from './DocumentPanels.js';
+import { listSettlementLines, listTotalLines } from '../../locales/invoiceTexts.js';
 
 /** Everything below the goods of `sale`: totals, credit notes, images and remarks. */
 export function InvoiceDetails({ sale, creditNotes }) {

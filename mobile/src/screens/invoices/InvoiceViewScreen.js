@@ -2,26 +2,26 @@ import { formatMoney } from '@pheri/domain/common/money.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PartiesPanel } from '../../components/DocumentPanels.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MissingDocument } from '../../components/MissingDocument.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SaleStatusBadge } from '../../components/SaleStatusBadge.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { SPACING } from '../../constants/theme.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
-import { joinDetails } from '../../locales/joinDetails.js';
 import {
   describeFreeGoods,
   describeLineQty,
   describeTaxRate,
   describeTradeDiscount,
-} from '../../services/documents/invoiceTexts.js';
+} from '../../locales/invoiceTexts.js';
+import { joinDetails } from '../../locales/joinDetails.js';
 import { CancelSaleSheet } from './CancelSaleSheet.js';
-import { PartiesPanel } from './DocumentPanels.js';
 import { InvoiceActionBar } from './InvoiceActionBar.js';
 import { InvoiceActionRows } from './InvoiceActionRows.js';
 import { InvoiceDetails } from './InvoiceDetails.js';
 import { InvoiceNotices } from './InvoiceNotices.js';
-import { MissingDocument } from './MissingDocument.js';
 import { useCreditNotes } from './useCreditNotes.js';
 import { useSaleActions } from './useSaleActions.js';
 

@@ -10,9 +10,9 @@ import { OlderRecordsFooter } from '../../components/RemoteStatus.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord } from '../../hooks/storeHooks.js';
+import { useSaleHistory } from '../../hooks/useSaleHistory.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useSaleHistory } from './useSaleHistory.js';
 
 const ALL_DATES = {};
 const PRESET_NAMES = ['today', 'week'];

@@ -13,7 +13,7 @@ import { AmountField } from '../../components/form/NumberFields.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describePrice, describeTax } from './pricingTexts.js';
+import { describePrice, describeTax } from '../../locales/pricingTexts.js';
 
 export function ListPriceSheet({ product, priceListId, onClose }) {
   const { t } = useTranslation();

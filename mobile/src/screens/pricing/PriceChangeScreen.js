@@ -20,11 +20,12 @@ import { StatusBadge } from '../../components/StatusBadge.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
+import { useActiveProducts } from '../../hooks/catalogHooks.js';
+import { useRecordOptions } from '../../hooks/storeHooks.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useActiveProducts, useRecordOptions } from '../products/catalogHooks.js';
 
 function PriceChangeFields() {
   const { t } = useTranslation();

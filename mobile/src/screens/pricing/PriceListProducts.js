@@ -8,10 +8,10 @@ import { ListRow } from '../../components/ListRow.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
+import { useActiveProducts, useProductSearch } from '../../hooks/catalogHooks.js';
 import { useRecord } from '../../hooks/storeHooks.js';
-import { useActiveProducts, useProductSearch } from '../products/catalogHooks.js';
+import { describePrice } from '../../locales/pricingTexts.js';
 import { ListPriceSheet } from './ListPriceSheet.js';
-import { describePrice } from './pricingTexts.js';
 
 function ListPriceRow({ product, priceListId, onPress }) {
   const { t } = useTranslation();

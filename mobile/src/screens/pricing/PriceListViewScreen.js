@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/MissingRecord.js';
+import { NameSheet } from '../../components/NameSheet.js';
 import { OverflowMenu } from '../../components/OverflowMenu.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
-import { DeletedRecord } from '../products/DeletedRecord.js';
-import { NameSheet } from '../products/NameSheet.js';
 import { PriceListCustomers } from './PriceListCustomers.js';
 import { PriceListProducts } from './PriceListProducts.js';
 
@@ -20,7 +20,7 @@ export default function PriceListViewScreen({ navigation, route }) {
   const customers = useRecordsBy('customer', 'priceListId', priceListId);
   const [section, setSection] = useState('prices');
   const [isRenaming, setIsRenaming] = useState(false);
-  if (!priceList) return <DeletedRecord title={t('pricing.lists.priceList')} />;
+  if (!priceList) return <MissingRecord title={t('pricing.lists.priceList')} />;
 
   async function refuseDeletion() {
     const showsCustomers = await askConfirmation({

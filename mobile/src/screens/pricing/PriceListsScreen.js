@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { ListRow } from '../../components/ListRow.js';
+import { NameSheet } from '../../components/NameSheet.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { StackScreen } from '../../components/StackScreen.js';
-import { usePendingEntry, useRecordsBy } from '../../hooks/storeHooks.js';
+import { usePendingEntry, useRecordsBy, useSortedRecords } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useSortedRecords } from '../products/catalogHooks.js';
-import { NameSheet } from '../products/NameSheet.js';
 
 function PriceListRow({ priceList, onPress }) {
   const { t } = useTranslation();

@@ -7,14 +7,14 @@ import { BoundField } from '../../components/form/BoundField.js';
 import { DateField } from '../../components/form/DateField.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToday } from '../../hooks/useToday.js';
-import { DeletedRecord } from '../products/DeletedRecord.js';
-import { describeScheme, describeSchemePeriod } from './pricingTexts.js';
+import { describeScheme, describeSchemePeriod } from '../../locales/pricingTexts.js';
 
 /** Changes when a scheme ends. Its offer is fixed, because saved sales are checked against it. */
 export default function SchemeEndScreen({ navigation, route }) {
@@ -27,7 +27,7 @@ export default function SchemeEndScreen({ navigation, route }) {
   const product = useRecord('product', scheme?.productId);
   const form = useSchemaForm(updateSchemeSchema, { id, endDate: scheme?.endDate });
   const endDate = useWatch({ control: form.control, name: 'endDate' });
-  if (!scheme) return <DeletedRecord title={t('pricing.schemes.scheme')} />;
+  if (!scheme) return <MissingRecord title={t('pricing.schemes.scheme')} />;
 
   async function saveEndDate(payload) {
     await store.saveItem({ entity: 'scheme', op: 'update', payload });

@@ -19,7 +19,7 @@ import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToday } from '../../hooks/useToday.js';
-import { describeScheme } from './pricingTexts.js';
+import { describeScheme } from '../../locales/pricingTexts.js';
 
 function PeriodSection({ today }) {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { useRecords, useTable } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeScheme, describeSchemePeriod } from './pricingTexts.js';
+import { describeScheme, describeSchemePeriod } from '../../locales/pricingTexts.js';
 
 const STATUSES = ['running', 'upcoming', 'ended'];
 const getSearchText = (scheme) => scheme.productName;

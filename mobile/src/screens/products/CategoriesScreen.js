@@ -4,14 +4,13 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Flex.js';
 import { IconAction } from '../../components/IconAction.js';
 import { ListRow } from '../../components/ListRow.js';
+import { NameSheet } from '../../components/NameSheet.js';
 import { RecordList } from '../../components/RecordList.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
-import { usePendingEntry, useRecordsBy } from '../../hooks/storeHooks.js';
+import { usePendingEntry, useRecordsBy, useSortedRecords } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useSortedRecords } from './catalogHooks.js';
-import { NameSheet } from './NameSheet.js';
 
 function CategoryRow({ category: { id, name }, onRename }) {
   const { t } = useTranslation();

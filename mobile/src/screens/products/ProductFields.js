@@ -10,10 +10,9 @@ import { PercentField } from '../../components/form/NumberFields.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { IconAction } from '../../components/IconAction.js';
+import { NameSheet } from '../../components/NameSheet.js';
 import { SPACING } from '../../constants/theme.js';
-import { useRecords } from '../../hooks/storeHooks.js';
-import { useRecordOptions } from './catalogHooks.js';
-import { NameSheet } from './NameSheet.js';
+import { useRecordOptions, useRecords } from '../../hooks/storeHooks.js';
 
 export function CategoryField(fieldProps) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { filterProducts } from '@pheri/domain/products/filterProducts.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
-import { useRecordOptions } from './catalogHooks.js';
+import { useRecordOptions } from '../../hooks/storeHooks.js';
 
 const STATE_FILTERS = ['lowStock', 'scheme', 'noPrice', 'inactive'];
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AppIcon } from '../../components/AppIcon.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { describeError } from '../../locales/describeError.js';
-import { DeletedRecord } from './DeletedRecord.js';
 import { IdentitySection, PriceSection, StockSection } from './ProductBasicSections.js';
 import { ProductTradeSections } from './ProductTradeSections.js';
 
@@ -41,7 +41,7 @@ export default function ProductFormScreen({ navigation, route }) {
   const { form, buildIntent } = useRecordForm('product', productFormSchema, product, emptyValues);
   const [isExpanded, setIsExpanded] = useState(!isNew || barcode !== null);
   const title = isNew ? t('products.new') : t('products.edit');
-  if (!isNew && !product) return <DeletedRecord title={title} />;
+  if (!isNew && !product) return <MissingRecord title={title} />;
 
   async function saveProduct(values) {
     try {

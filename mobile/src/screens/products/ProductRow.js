@@ -8,7 +8,7 @@ import { StatusBadge } from '../../components/StatusBadge.js';
 import { SPACING } from '../../constants/theme.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describePrice, describeScheme } from '../pricing/pricingTexts.js';
+import { describePrice, describeScheme } from '../../locales/pricingTexts.js';
 import { StockLevelBadge } from './StockLevelBadge.js';
 
 export const ProductRow = memo(function ProductRow({ product, schemes = [] }) {

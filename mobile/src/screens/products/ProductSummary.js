@@ -12,7 +12,7 @@ import { RowGroup } from '../../components/RowGroup.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { SPACING } from '../../constants/theme.js';
-import { useRecordsBy } from '../../hooks/storeHooks.js';
+import { useRecordsBy, useSortedRecords } from '../../hooks/storeHooks.js';
 import { useToday } from '../../hooks/useToday.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
 import {
@@ -20,8 +20,7 @@ import {
   describeScheme,
   describeSchemePeriod,
   describeTax,
-} from '../pricing/pricingTexts.js';
-import { useSortedRecords } from './catalogHooks.js';
+} from '../../locales/pricingTexts.js';
 import { StockLevelBadge } from './StockLevelBadge.js';
 
 function FigurePanel({ edge, label, figure, badge, children }) {

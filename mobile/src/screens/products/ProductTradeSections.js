@@ -5,7 +5,7 @@ import { Row } from '../../components/Flex.js';
 import { BoundField } from '../../components/form/BoundField.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { AmountField, IntegerField } from '../../components/form/NumberFields.js';
-import { useSortedRecords } from './catalogHooks.js';
+import { useSortedRecords } from '../../hooks/storeHooks.js';
 import { BarcodeField } from './ProductFields.js';
 
 function ListPriceFields({ priceList: { id, name } }) {

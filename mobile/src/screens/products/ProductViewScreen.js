@@ -4,16 +4,16 @@ import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
 import { Column } from '../../components/Flex.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { Notice } from '../../components/Notice.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
 import { SyncingScrollBody } from '../../components/ScrollBody.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { SPACING } from '../../constants/theme.js';
 import { useCurrentUser, usePendingEntry, useRecord } from '../../hooks/storeHooks.js';
-import { StockHistoryList } from '../stock/StockHistoryList.js';
-import { DeletedRecord } from './DeletedRecord.js';
 import { ProductMenu } from './ProductMenu.js';
 import { ProductSummary } from './ProductSummary.js';
+import { StockHistoryList } from './StockHistoryList.js';
 
 export default function ProductViewScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function ProductViewScreen({ navigation, route }) {
   const category = useRecord('category', product?.categoryId);
   const isDeletionQueued = usePendingEntry(productId)?.item.op === 'delete';
   const canEdit = canManage(useCurrentUser());
-  if (!product || isDeletionQueued) return <DeletedRecord title={t('products.product')} />;
+  if (!product || isDeletionQueued) return <MissingRecord title={t('products.product')} />;
 
   const summary = (
     <>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PerformanceTiles } from '../../components/PerformanceTiles.js';
 import { StackScreen } from '../../components/StackScreen.js';
+import { useFilterNames } from '../../hooks/useFilterNames.js';
 import { describeRange } from '../../locales/describeRange.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { PerformanceTiles } from './PerformanceTiles.js';
 import { RangeChips, usePeriodRange } from './RangeChips.js';
 import { ReportBody } from './ReportBody.js';
-import { useFilterNames } from './useFilterNames.js';
 
 /**
  * The screen of the performance report `type`. With `isSingle` it shows the totals and daily sales

@@ -9,6 +9,7 @@ import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useIsOnline } from '../../context/RuntimeContext.js';
 import { useCurrentUser, useSyncStatus, useTable } from '../../hooks/storeHooks.js';
+import { useReport } from '../../hooks/useReport.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { ExportButtons } from './ExportButtons.js';
@@ -16,7 +17,6 @@ import { FigureRow } from './FigureRow.js';
 import { ReportEmptyState } from './ReportEmptyState.js';
 import { ReportSummary } from './ReportSummary.js';
 import { REPORT_VIEWS } from './reportViews.js';
-import { useReport } from './useReport.js';
 
 const NO_ROWS = [];
 const MIN_SEARCHABLE_ROW_COUNT = 10;

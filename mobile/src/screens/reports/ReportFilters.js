@@ -9,7 +9,7 @@ import { IconAction } from '../../components/IconAction.js';
 import { Notice } from '../../components/Notice.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
 import { useCurrentUser, useRecords } from '../../hooks/storeHooks.js';
-import { useFilterNames } from './useFilterNames.js';
+import { useFilterNames } from '../../hooks/useFilterNames.js';
 
 function FilterSheet({ filter, onChange, onClose }) {
   const { t } = useTranslation();

@@ -3,7 +3,9 @@ import { formatMoney } from '@pheri/domain/common/money.js';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
+import { DetailsPanel, PartiesPanel, TotalsPanel } from '../../components/DocumentPanels.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MissingDocument } from '../../components/MissingDocument.js';
 import { Notice } from '../../components/Notice.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RowGroup } from '../../components/RowGroup.js';
@@ -12,18 +14,16 @@ import { StatusBadge } from '../../components/StatusBadge.js';
 import { usePreferences, useServices } from '../../context/RuntimeContext.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
 import { useRecord } from '../../hooks/storeHooks.js';
-import { joinDetails } from '../../locales/joinDetails.js';
-import { buildCreditNoteDocument } from '../../services/documents/buildCreditNoteDocument.js';
 import {
   describeCondition,
   describeLineQty,
   describeReturnReason,
   describeTaxRate,
   listTotalLines,
-} from '../../services/documents/invoiceTexts.js';
+} from '../../locales/invoiceTexts.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { buildCreditNoteDocument } from '../../services/documents/buildCreditNoteDocument.js';
 import { shareDocument } from '../../services/documents/shareDocument.js';
-import { DetailsPanel, PartiesPanel, TotalsPanel } from '../invoices/DocumentPanels.js';
-import { MissingDocument } from '../invoices/MissingDocument.js';
 
 function CreditNoteLineRow({ line }) {
   const { t } = useTranslation();

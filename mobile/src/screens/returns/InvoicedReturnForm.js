@@ -9,15 +9,15 @@ import { getReturnableQty } from '@pheri/domain/sales/saleQuantities.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
+import { MissingDocument } from '../../components/MissingDocument.js';
 import { RecordList } from '../../components/RecordList.js';
+import { ReturnEntryFields } from '../../components/ReturnEntryFields.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
+import { describeLineQty } from '../../locales/invoiceTexts.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { createSearch } from '../../services/createSearch.js';
-import { describeLineQty } from '../../services/documents/invoiceTexts.js';
-import { MissingDocument } from '../invoices/MissingDocument.js';
-import { ReturnEntryFields } from './ReturnEntryFields.js';
 import { ReturnFormFrame } from './ReturnFormFrame.js';
 
 const MIN_SEARCHABLE_LINE_COUNT = 7;

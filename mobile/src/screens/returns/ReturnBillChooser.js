@@ -12,9 +12,9 @@ import { RowGroup } from '../../components/RowGroup.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
+import { useSaleHistory } from '../../hooks/useSaleHistory.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { useSaleHistory } from '../invoices/useSaleHistory.js';
 
 const SHOWN_PRODUCT_COUNT = 2;
 

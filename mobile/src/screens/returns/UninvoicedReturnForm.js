@@ -13,10 +13,10 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { AmountField } from '../../components/form/NumberFields.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RecordSelectSheet } from '../../components/RecordSelectSheet.js';
+import { ReturnEntryFields } from '../../components/ReturnEntryFields.js';
 import { useRecord, useTable } from '../../hooks/storeHooks.js';
+import { describeTaxRate } from '../../locales/invoiceTexts.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeTaxRate } from '../../services/documents/invoiceTexts.js';
-import { ReturnEntryFields } from './ReturnEntryFields.js';
 import { ReturnFormFrame } from './ReturnFormFrame.js';
 
 const hasValidRate = ({ unitPricePaise }) => amountSchema.safeParse(unitPricePaise).success;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
+import { CustomerRow } from '../../components/CustomerRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { IconCircle } from '../../components/IconCircle.js';
@@ -13,9 +14,8 @@ import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { CustomerRow } from '../customers/CustomerRow.js';
+import { describeVisitDays } from '../../locales/weekdays.js';
 import { useRouteCustomers } from './useRouteCustomers.js';
-import { describeVisitDays } from './weekdays.js';
 
 function RouteActions({ route: { id, name } }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord, useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeVisitDays } from './weekdays.js';
+import { describeVisitDays } from '../../locales/weekdays.js';
 
 const getSearchText = (route) => `${route.name} ${route.area}`;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ToggleChips } from '../../components/ChoiceChips.js';
 import { FieldFrame } from '../../components/form/FieldFrame.js';
-import { describeWeekday, WEEKDAYS } from './weekdays.js';
+import { describeWeekday, WEEKDAYS } from '../../locales/weekdays.js';
 
 export function WeekdaysField({ label, hint, value, onChange }) {
   const { t } = useTranslation();

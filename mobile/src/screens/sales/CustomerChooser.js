@@ -3,6 +3,7 @@ import { sortRouteCustomers } from '@pheri/domain/routes/sortRouteCustomers.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CustomerRow } from '../../components/CustomerRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { RecordList } from '../../components/RecordList.js';
@@ -10,7 +11,6 @@ import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
-import { CustomerRow } from '../customers/CustomerRow.js';
 
 const getSearchText = ({ name, phone }) => `${name} ${phone ?? ''}`;
 

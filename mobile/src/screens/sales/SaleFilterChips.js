@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
-import { useRecordOptions } from '../products/catalogHooks.js';
+import { useRecordOptions } from '../../hooks/storeHooks.js';
 
 export function SaleFilterChips({ hasUsual, value, onChange }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useProductSearch } from '../../hooks/catalogHooks.js';
 import { useTable } from '../../hooks/storeHooks.js';
-import { useProductSearch } from '../products/catalogHooks.js';
 import { useDraft } from './draftHooks.js';
 
 /**

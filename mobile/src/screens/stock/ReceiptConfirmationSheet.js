@@ -6,7 +6,7 @@ import { Panel } from '../../components/Panel.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { SPACING } from '../../constants/theme.js';
 import { useTable } from '../../hooks/storeHooks.js';
-import { describeStockChange } from './describeStockChange.js';
+import { describeStockChange } from '../../locales/describeStockChange.js';
 
 export const receiptNoteSchema = createStockReceiptSchema.pick({ note: true });
 

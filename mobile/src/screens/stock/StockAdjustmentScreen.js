@@ -12,6 +12,7 @@ import { FieldFrame } from '../../components/form/FieldFrame.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { IntegerField } from '../../components/form/NumberFields.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { Panel } from '../../components/Panel.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
@@ -22,9 +23,8 @@ import { useRecord } from '../../hooks/storeHooks.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
+import { describeStockChange } from '../../locales/describeStockChange.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { DeletedRecord } from '../products/DeletedRecord.js';
-import { describeStockChange } from './describeStockChange.js';
 
 const DEFAULT_CAUSES = { add: 'purchase', remove: '', count: 'stockCount' };
 const NEW_ADJUSTMENT = {
@@ -101,7 +101,7 @@ export default function StockAdjustmentScreen({ navigation, route }) {
   const product = useRecord('product', route.params.productId);
   const form = useSchemaForm(stockAdjustmentSchema, NEW_ADJUSTMENT);
   const adjustment = useWatch({ control: form.control });
-  if (!product) return <DeletedRecord title={t('stock.adjustment.title')} />;
+  if (!product) return <MissingRecord title={t('stock.adjustment.title')} />;
 
   async function saveAdjustment(values) {
     const move = planStockMove(product, values);

@@ -8,6 +8,7 @@ import { EmailField } from '../../components/form/CredentialFields.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { PickerField } from '../../components/form/PickerField.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { Notice } from '../../components/Notice.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
@@ -17,7 +18,6 @@ import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { DeletedRecord } from '../products/DeletedRecord.js';
 import { NewPasswordField } from './NewPasswordField.js';
 import { useShareSignIn } from './useShareSignIn.js';
 
@@ -145,6 +145,6 @@ export default function EmployeeFormScreen({ route: { params } }) {
   return employee ? (
     <EditEmployeeForm employee={employee} />
   ) : (
-    <DeletedRecord title={t('team.edit')} />
+    <MissingRecord title={t('team.edit')} />
   );
 }

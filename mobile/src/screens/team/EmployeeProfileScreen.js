@@ -6,10 +6,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
+import { EmployeeAvatar } from '../../components/EmployeeAvatar.js';
 import { IconAction } from '../../components/IconAction.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { Notice } from '../../components/Notice.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
+import { PerformanceTiles } from '../../components/PerformanceTiles.js';
 import { LoadingIndicator } from '../../components/RemoteStatus.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { SyncingScrollBody } from '../../components/ScrollBody.js';
@@ -24,17 +27,14 @@ import {
 } from '../../hooks/storeHooks.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useOverview } from '../../hooks/useOverview.js';
+import { useReport } from '../../hooks/useReport.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeCheckTimes } from '../../locales/attendanceTexts.js';
 import { describeError } from '../../locales/describeError.js';
+import { describeLastSync } from '../../locales/describeLastSync.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeCheckTimes } from '../attendance/attendanceTexts.js';
-import { describeLastSync } from '../home/describeLastSync.js';
-import { DeletedRecord } from '../products/DeletedRecord.js';
-import { PerformanceTiles } from '../reports/PerformanceTiles.js';
-import { useReport } from '../reports/useReport.js';
-import { describeVisitDays } from '../routes/weekdays.js';
+import { describeVisitDays } from '../../locales/weekdays.js';
 import { AccountRows } from './AccountRows.js';
-import { EmployeeAvatar } from './EmployeeAvatar.js';
 import { useShareSignIn } from './useShareSignIn.js';
 
 function ContactRows({ employee, overview }) {
@@ -164,7 +164,7 @@ export default function EmployeeProfileScreen({ navigation, route: { params } })
   const employee = useRecord('user', params.userId);
   const isDeactivationUnsent = usePendingEntry(params.userId)?.item.payload.active === false;
   const { data: overview, refetch } = useOverview();
-  if (!employee) return <DeletedRecord title={t('team.profile')} />;
+  if (!employee) return <MissingRecord title={t('team.profile')} />;
 
   const editAction = canManageRole(user, employee.role) && (
     <IconAction

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
 import { AppIcon } from '../../components/AppIcon.js';
+import { AttendanceBadge } from '../../components/AttendanceBadge.js';
+import { EmployeeAvatar } from '../../components/EmployeeAvatar.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
@@ -12,13 +14,11 @@ import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { useCurrentUser, useRecords } from '../../hooks/storeHooks.js';
+import { useDayAttendance } from '../../hooks/useDayAttendance.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeCheckTimes } from '../../locales/attendanceTexts.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { AttendanceBadge } from '../attendance/AttendanceRow.js';
-import { describeCheckTimes } from '../attendance/attendanceTexts.js';
-import { useDayAttendance } from '../attendance/useDayAttendance.js';
-import { EmployeeAvatar } from './EmployeeAvatar.js';
 
 const getSearchText = ({ name, email, phone }) => `${name} ${email} ${phone ?? ''}`;
 

@@ -6,7 +6,7 @@ import { AppButton } from '../../components/AppButton.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useServices } from '../../context/RuntimeContext.js';
 import { describeError } from '../../locales/describeError.js';
-import { requireSync } from './requireSync.js';
+import { requireSync } from '../../services/requireSync.js';
 
 const BYTES_PER_KB = 1024;
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
 import { Notice } from '../../components/Notice.js';
-import { describeBalance } from '../sales/describeBalance.js';
+import { describeBalance } from '../../locales/describeBalance.js';
 
 const sumBalances = (rows) => sumBy(rows, (row) => row.openingBalancePaise);
 

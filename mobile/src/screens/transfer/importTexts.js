@@ -1,7 +1,7 @@
+import { describeBalance } from '../../locales/describeBalance.js';
 import { describeError } from '../../locales/describeError.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeBalance } from '../sales/describeBalance.js';
 
 /** Returns the sentence for a failed import; a refused file gets one that says what to do. */
 export function describeImportError(t, error) {

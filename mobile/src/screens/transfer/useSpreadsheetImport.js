@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useClient } from '../../context/ClientContext.js';
 import { useServices } from '../../context/RuntimeContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { requireSync } from './requireSync.js';
+import { requireSync } from '../../services/requireSync.js';
 
 // Longer than other requests, since it includes the upload of up to 10 MB.
 const IMPORT_TIMEOUT_MS = 120_000;

@@ -1,13 +1,13 @@
 import { hasPendingNumber } from '@pheri/domain/business/documentNumbers.js';
 import { formatMoney, prorateAmount } from '@pheri/domain/common/money.js';
-import { joinDetails } from '../../locales/joinDetails.js';
-import { buildGstDocument } from './buildGstDocument.js';
 import {
   describeCondition,
   describeLineQty,
   describeReturnReason,
   describeTaxRate,
-} from './invoiceTexts.js';
+} from '../../locales/invoiceTexts.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { buildGstDocument } from './buildGstDocument.js';
 
 /** Formats the taxable value of one piece, which is net of the invoice's discounts and free goods. */
 function formatNetRate(line) {

@@ -2,8 +2,8 @@ import { formatMoneyInWords } from '@pheri/domain/common/formatMoneyInWords.js';
 import { sumBy } from '@pheri/domain/common/lists.js';
 import { formatMoney } from '@pheri/domain/common/money.js';
 import { calculateGstBreakdown } from '@pheri/domain/sales/gstBreakdown.js';
+import { listTaxes, listTotalLines } from '../../locales/invoiceTexts.js';
 import { html } from './html.js';
-import { listTaxes, listTotalLines } from './invoiceTexts.js';
 import {
   describeState,
   renderDetails,

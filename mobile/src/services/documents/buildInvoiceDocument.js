@@ -1,16 +1,16 @@
 import { hasPendingNumber } from '@pheri/domain/business/documentNumbers.js';
 import { formatMoney } from '@pheri/domain/common/money.js';
 import { getTradeDiscountPaise } from '@pheri/domain/sales/saleAmounts.js';
-import { joinDetails } from '../../locales/joinDetails.js';
-import { buildGstDocument } from './buildGstDocument.js';
-import { html } from './html.js';
 import {
   describeFreeGoods,
   describeLineQty,
   describeTaxRate,
   describeTradeDiscount,
   listSettlementLines,
-} from './invoiceTexts.js';
+} from '../../locales/invoiceTexts.js';
+import { joinDetails } from '../../locales/joinDetails.js';
+import { buildGstDocument } from './buildGstDocument.js';
+import { html } from './html.js';
 import { renderUpiQrCode } from './pageParts.js';
 
 function getHeading(t, sale) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../hooks/storeHooks.js';
-import { joinDetails } from '../../locales/joinDetails.js';
+import { joinDetails } from '../locales/joinDetails.js';
+import { useRecord } from './storeHooks.js';
 
 /** Returns the names of a filter's route and employee as one text, which is empty without either. */
 export function useFilterNames({ routeId, employeeId }) {

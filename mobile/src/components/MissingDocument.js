@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState.js';
-import { RemoteStatus } from '../../components/RemoteStatus.js';
-import { ScrollBody } from '../../components/ScrollBody.js';
-import { StackScreen } from '../../components/StackScreen.js';
-import { usePendingEntry } from '../../hooks/storeHooks.js';
-import { useReviewEntries } from '../../hooks/useReviewEntries.js';
-import { describeError } from '../../locales/describeError.js';
+import { usePendingEntry } from '../hooks/storeHooks.js';
+import { useReviewEntries } from '../hooks/useReviewEntries.js';
+import { describeError } from '../locales/describeError.js';
+import { EmptyState } from './EmptyState.js';
+import { RemoteStatus } from './RemoteStatus.js';
+import { ScrollBody } from './ScrollBody.js';
+import { StackScreen } from './StackScreen.js';
 
 function MissingReason({ recordId, query }) {
   const { t } = useTranslation();

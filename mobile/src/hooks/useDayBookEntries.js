@@ -1,9 +1,9 @@
 import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useClient } from '../../context/ClientContext.js';
-import { useRecordsBy, useStoreState } from '../../hooks/storeHooks.js';
-import { mergeRecords } from '../../services/mergeRecords.js';
+import { useClient } from '../context/ClientContext.js';
+import { mergeRecords } from '../services/mergeRecords.js';
+import { useRecordsBy, useStoreState } from './storeHooks.js';
 
 async function fetchAllPages(api, entity, dayBookId) {
   const records = [];

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState.js';
-import { StackScreen } from '../../components/StackScreen.js';
+import { EmptyState } from './EmptyState.js';
+import { StackScreen } from './StackScreen.js';
 
 /** Replaces a screen whose record has left the cache. */
-export function DeletedRecord({ title }) {
+export function MissingRecord({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -1,4 +1,4 @@
-import { describeQuantity } from '../../locales/describeQuantity.js';
+import { describeQuantity } from './describeQuantity.js';
 
 /** Returns `qtyDelta` of a product with its sign: '+2 cases 6 pcs' or '−3 pcs'. */
 export function describeStockChange(t, product, qtyDelta) {

@@ -1,4 +1,4 @@
-import { IconCircle } from '../../components/IconCircle.js';
+import { IconCircle } from './IconCircle.js';
 
 export function EmployeeAvatar({ employee, size }) {
   const [initial] = employee.name;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
-import { Column, Row } from '../../components/Flex.js';
-import { Panel } from '../../components/Panel.js';
-import { SummaryLine } from '../../components/SummaryLine.js';
-import { useRecord } from '../../hooks/storeHooks.js';
+import { useRecord } from '../hooks/storeHooks.js';
+import { AppText } from './AppText.js';
+import { Column, Row } from './Flex.js';
+import { Panel } from './Panel.js';
+import { SummaryLine } from './SummaryLine.js';
 
 function Party({ label, name, details }) {
   return (

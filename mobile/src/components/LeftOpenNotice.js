@@ -2,10 +2,10 @@ import { sortBy } from '@pheri/domain/common/lists.js';
 import { isLeftOpen } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow.js';
-import { Panel } from '../../components/Panel.js';
-import { useCurrentUser, useRecordsBy } from '../../hooks/storeHooks.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useCurrentUser, useRecordsBy } from '../hooks/storeHooks.js';
+import { useToday } from '../hooks/useToday.js';
+import { ListRow } from './ListRow.js';
+import { Panel } from './Panel.js';
 
 /** Leads to the oldest day book that the user has left open, if there is one. */
 export function LeftOpenNotice() {

@@ -4,8 +4,8 @@ import {
   isLeftOpen,
 } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge } from '../../components/StatusBadge.js';
-import { describeCashDifference } from './describeCashDifference.js';
+import { describeCashDifference } from '../locales/describeCashDifference.js';
+import { StatusBadge } from './StatusBadge.js';
 
 const STATUS_TONES = { assigned: 'muted', open: 'info', closed: 'success' };
 

@@ -1,7 +1,7 @@
 import { countVisitedStops, findNextStop, listStops } from '@pheri/domain/dayBooks/listStops.js';
 import { getDayBookRouteIds } from '@pheri/domain/routes/assignedRoutes.js';
 import { useMemo } from 'react';
-import { useRecordsBy, useTable } from '../../hooks/storeHooks.js';
+import { useRecordsBy, useTable } from './storeHooks.js';
 
 /** Returns a day book's `stops` (see `listStops`), their `visitedCount` and the `nextStop`. */
 export function useStops(dayBook, entries) {

@@ -1,11 +1,11 @@
 import { RETURN_CONDITIONS } from '@pheri/domain/creditNotes/returnEntries.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Column, Row } from '../../components/Flex.js';
-import { QuantityStepper } from '../../components/QuantityStepper.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { SPACING } from '../../constants/theme.js';
+import { SPACING } from '../constants/theme.js';
+import { AppText } from './AppText.js';
+import { Column, Row } from './Flex.js';
+import { QuantityStepper } from './QuantityStepper.js';
+import { SegmentedControl } from './SegmentedControl.js';
 
 /** Edits how many pieces of a product come back, and their condition. Calls `onChange(changes)`. */
 export function ReturnEntryFields({ name, caption, unit, maxQty, entry, onChange, children }) {

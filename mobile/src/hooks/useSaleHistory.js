@@ -2,9 +2,9 @@ import { addDays } from '@pheri/domain/common/indiaDate.js';
 import { MAX_NAME_LENGTH } from '@pheri/domain/common/limits.js';
 import { sortBy } from '@pheri/domain/common/lists.js';
 import { useEffect, useMemo, useState } from 'react';
-import { useRecordHistory } from '../../hooks/remoteHooks.js';
-import { useStoreState, useTable } from '../../hooks/storeHooks.js';
-import { useSearch } from '../../hooks/useSearch.js';
+import { useRecordHistory } from './remoteHooks.js';
+import { useStoreState, useTable } from './storeHooks.js';
+import { useSearch } from './useSearch.js';
 
 const SEARCH_DEBOUNCE_MS = 300;
 

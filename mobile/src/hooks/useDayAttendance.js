@@ -1,7 +1,7 @@
 import { listDayAttendance } from '@pheri/domain/attendance/attendanceDays.js';
 import { useMemo } from 'react';
-import { useRecords, useRecordsBy, useStoreState } from '../../hooks/storeHooks.js';
-import { useCompleteRecords } from '../../hooks/useCompleteRecords.js';
+import { useRecords, useRecordsBy, useStoreState } from './storeHooks.js';
+import { useCompleteRecords } from './useCompleteRecords.js';
 
 /** Returns `{ records, query }` for the checks of `date`; see `useCompleteRecords`. */
 export function useDayChecks(date) {

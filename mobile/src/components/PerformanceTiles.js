@@ -2,8 +2,8 @@ import { formatInteger, formatShortMoney } from '@pheri/domain/common/money.js';
 import { formatWholePercent } from '@pheri/domain/reports/performanceReports.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
-import { useReport } from './useReport.js';
+import { useReport } from '../hooks/useReport.js';
+import { MetricTile, MetricTiles } from './MetricTile.js';
 
 /** The totals of the performance report `type`, for the route or employee in `filter`. */
 export function PerformanceTiles({ type, filter: chosenFilter }) {

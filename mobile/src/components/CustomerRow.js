@@ -2,12 +2,12 @@ import { isOverCreditLimit } from '@pheri/domain/balances/creditLimit.js';
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
-import { ListRow } from '../../components/ListRow.js';
-import { PendingBadge } from '../../components/PendingBadge.js';
-import { StatusBadge } from '../../components/StatusBadge.js';
-import { useRecord } from '../../hooks/storeHooks.js';
-import { joinDetails } from '../../locales/joinDetails.js';
+import { useRecord } from '../hooks/storeHooks.js';
+import { joinDetails } from '../locales/joinDetails.js';
+import { AppText } from './AppText.js';
+import { ListRow } from './ListRow.js';
+import { PendingBadge } from './PendingBadge.js';
+import { StatusBadge } from './StatusBadge.js';
 
 function BalanceStatus({ customer }) {
   const { t } = useTranslation();

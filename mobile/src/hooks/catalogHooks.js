@@ -1,21 +1,11 @@
 import { groupBy, sortByName } from '@pheri/domain/common/lists.js';
 import { filterSchemesInForce } from '@pheri/domain/pricing/schemes.js';
 import { useMemo } from 'react';
-import { useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
-import { useSearch } from '../../hooks/useSearch.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useRecords, useRecordsBy } from './storeHooks.js';
+import { useSearch } from './useSearch.js';
+import { useToday } from './useToday.js';
 
 const getSearchText = ({ name, sku, barcode }) => `${name} ${sku} ${barcode ?? ''}`;
-
-export function useSortedRecords(entity) {
-  const records = useRecords(entity);
-  return useMemo(() => sortByName(records), [records]);
-}
-
-/** Returns the records of `entity` as the options of a picker or of chips. */
-export function useRecordOptions(entity) {
-  return useSortedRecords(entity).map(({ id, name }) => ({ value: id, label: name }));
-}
 
 export function useActiveProducts() {
   const products = useRecordsBy('product', 'active', true);

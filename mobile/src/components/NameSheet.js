@@ -1,11 +1,11 @@
 import { categorySchema } from '@pheri/domain/categories/categorySchemas.js';
 import { priceListSchema } from '@pheri/domain/pricing/pricingSchemas.js';
 import { useTranslation } from 'react-i18next';
-import { BoundField } from '../../components/form/BoundField.js';
-import { FormSheet } from '../../components/form/FormSheet.js';
-import { useClient } from '../../context/ClientContext.js';
-import { useNewId } from '../../hooks/useNewId.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useClient } from '../context/ClientContext.js';
+import { useNewId } from '../hooks/useNewId.js';
+import { useSchemaForm } from '../hooks/useSchemaForm.js';
+import { BoundField } from './form/BoundField.js';
+import { FormSheet } from './form/FormSheet.js';
 
 const SCHEMAS = { category: categorySchema, priceList: priceListSchema };
 

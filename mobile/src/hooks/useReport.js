@@ -5,10 +5,10 @@ import {
 import { canManage } from '@pheri/domain/users/roles.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useClient } from '../../context/ClientContext.js';
-import { useRemoteData } from '../../hooks/remoteHooks.js';
-import { useCurrentUser } from '../../hooks/storeHooks.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useClient } from '../context/ClientContext.js';
+import { useRemoteData } from './remoteHooks.js';
+import { useCurrentUser } from './storeHooks.js';
+import { useToday } from './useToday.js';
 
 /** Follows the store only while `isActive`, so that a hidden report costs nothing during a sale. */
 function useStoreSnapshot(isActive) {

@@ -1,7 +1,23 @@
-import { MAX_VERIFIED_ACCURACY_M } from '@pheri/domain/attendance/createAttendance.js';
-import { joinDetails } from '../../locales/joinDetails.js';
+import { listUnverifiedCauses } from '@pheri/domain/attendance/listUnverifiedCauses.js';
+import { joinDetails } from './joinDetails.js';
 
 const METRES_PER_KM = 1000;
+
+/** Returns 'In 9:05 am · Out 6:10 pm', or '' without a check. */
+export function describeCheckTimes(t, { checkIn, checkOut }) {
+  return joinDetails(
+    checkIn && t('attendance.inAt', { time: checkIn.at }),
+    checkOut && t('attendance.outAt', { time: checkOut.at }),
+  );
+}
+
+/** Returns why `check` is unverified, as in '2 km away · Weak GPS signal'. */
+export function describeCauses(t, check) {
+  const distance = describeDistance(t, check.distanceM ?? 0);
+  return joinDetails(
+    ...listUnverifiedCauses(check).map((cause) => t(`attendance.causes.${cause}`, { distance })),
+  );
+}
 
 export function describeDistance(t, distanceM) {
   if (distanceM < METRES_PER_KM)
@@ -21,14 +37,4 @@ function describePosition(t, { distanceM, referenceCustomerName: name }) {
 export function describeCheck(t, check) {
   const status = check.verified ? t('home.attendance.verified') : t('home.attendance.unverified');
   return joinDetails(status, describePosition(t, check));
-}
-
-/** Returns why `check` is unverified, and what would verify it. */
-export function describeUnverifiedCause(t, { distanceM, accuracyM, radiusM, isMocked }) {
-  if (distanceM === null) return t('home.attendance.causes.noReference');
-  if (isMocked) return t('home.attendance.causes.mocked');
-  if (accuracyM > MAX_VERIFIED_ACCURACY_M) {
-    return t('home.attendance.causes.inaccurate', { distance: describeDistance(t, accuracyM) });
-  }
-  return t('home.attendance.causes.tooFar', { distance: describeDistance(t, radiusM) });
 }

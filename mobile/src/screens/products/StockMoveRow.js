@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { useRecord } from '../../hooks/storeHooks.js';
+import { describeStockChange } from '../../locales/describeStockChange.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeStockChange } from './describeStockChange.js';
 
 function getDestination({ reason, refId }) {
   if (reason === 'sale' || reason === 'cancel') return ['InvoiceView', { saleId: refId }];
