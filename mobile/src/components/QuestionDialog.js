@@ -11,6 +11,17 @@ import { Row } from './Flex.js';
 import { TextField } from './form/TextField.js';
 import { ScrollBody } from './ScrollBody.js';
 
+/** Returns the options of the question that precedes discarding typed input. */
+export function buildDiscardQuestion(t) {
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    isDestructive: true,
+  };
+}
+
 /** Calls `onAnswer` with null if the user declines, and otherwise with the reason, which may be ''. */
 export function QuestionDialog({
   title,

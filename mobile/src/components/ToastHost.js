@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Panel } from './Panel.js';
@@ -9,6 +11,8 @@ const CONFIRMATION_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 // Clears a screen's bar, so that Back stays within reach.
 const TOP_OFFSET = 68;
+
+const toastStore = createStore(() => ({ errorMessage: null }));
 
 function renderToast({ type, text1, hide }) {
   return (
@@ -21,7 +25,9 @@ function renderToast({ type, text1, hide }) {
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 function presentToast(type, message, visibilityTime) {
-  Toast.show({ type, text1: message, visibilityTime });
+  const onHide = () => toastStore.setState({ errorMessage: null });
+  Toast.show({ type, text1: message, visibilityTime, onHide });
+  toastStore.setState({ errorMessage: type === 'error' ? message : null });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -31,6 +37,13 @@ export function showToast(message) {
 
 export function showErrorToast(message) {
   presentToast('error', message, ERROR_DURATION_MS);
+}
+
+/** Returns the message of the visible error toast, if it appeared after the caller mounted. */
+export function useErrorToastMessage() {
+  const [message, setMessage] = useState(null);
+  useEffect(() => toastStore.subscribe(({ errorMessage }) => setMessage(errorMessage)), []);
+  return message;
 }
 
 export function ToastHost() {

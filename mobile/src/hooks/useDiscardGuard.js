@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildDiscardQuestion } from '../components/QuestionDialog.js';
 import { useDialogs } from '../context/DialogContext.js';
 
 /**
@@ -15,13 +16,7 @@ export function useDiscardGuard(hasUnsavedInput, onDiscard) {
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!isSavingRef.current) {
-      const isConfirmed = await askConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      });
+      const isConfirmed = await askConfirmation(buildDiscardQuestion(t));
       if (!isConfirmed) return;
       onDiscard?.();
     }

@@ -38,7 +38,7 @@ export function NoOrderSheet({ dayBookId, customer, onClose }) {
   }
 
   return (
-    <BottomSheet title={customer.name} onClose={onClose}>
+    <BottomSheet title={customer.name} hasUnsavedInput={note !== ''} onClose={onClose}>
       <ScrollBody>
         <FieldFrame label={t('dayBooks.noOrder.reason')}>
           <ChoiceChips wraps options={options} value={reason} onChange={setReason} />

@@ -66,6 +66,7 @@ export function CancelSaleSheet({ sale, mode, onSaved, onClose }) {
   return (
     <BottomSheet
       title={t('invoices.cancel.title', { invoiceNo: sale.invoiceNo })}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -6,6 +6,7 @@ export function TermsSheet({ form, onSubmit, ...sheetProps }) {
   const { t } = useTranslation();
   return (
     <FormSheet
+      keepsInputOnClose
       form={form}
       submitLabel={t('common.done')}
       onSubmit={onSubmit}
