@@ -1,21 +1,26 @@
 import { MAX_QTY } from '@pheri/domain/common/limits.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TEXT_VARIANTS, TOUCH_TARGET } from '../constants/theme.js';
 import { AppText } from './AppText.js';
+import { useNumberInputProps } from './form/useNumberInputProps.js';
 import { IconAction } from './IconAction.js';
 
 const CHARACTER_WIDTH = 12;
+const UNIT_HEIGHT = 16;
 
 /** Minus, a whole number that can be typed, plus. `label` names what is counted, for screen readers. */
 export function QuantityStepper({ label, unit, value, max = MAX_QTY, onChange, ...inputProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const numberInputProps = useNumberInputProps();
   const text = value === 0 ? '' : String(value);
   const inputStyle = {
     color: colors.text,
-    width: Math.max(TOUCH_TARGET, text.length * CHARACTER_WIDTH),
+    width: Math.max(TOUCH_TARGET, text.length * CHARACTER_WIDTH * fontScale),
+    paddingBottom: unit ? UNIT_HEIGHT * fontScale : 0,
   };
 
   function handleChangeText(newText) {
@@ -50,8 +55,8 @@ export function QuantityStepper({ label, unit, value, max = MAX_QTY, onChange, .
           placeholderTextColor={colors.muted}
           onChangeText={handleChangeText}
           keyboardType="number-pad"
-          selectTextOnFocus
-          style={[styles.input, inputStyle, Boolean(unit) && styles.inputAboveUnit]}
+          style={[styles.input, inputStyle]}
+          {...numberInputProps}
           {...inputProps}
         />
       </View>
@@ -80,7 +85,6 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
   },
-  inputAboveUnit: { paddingBottom: 16 },
   unit: {
     position: 'absolute',
     alignSelf: 'center',

@@ -1,6 +1,7 @@
 import { formatShortMoney, parseHundredths, parseRupees } from '@pheri/domain/common/money.js';
 import { useState } from 'react';
 import { TextField } from './TextField.js';
+import { useNumberInputProps } from './useNumberInputProps.js';
 
 // In all of these, `value` is null while the field is empty and NaN while its text is not a number.
 
@@ -12,6 +13,7 @@ function NumberField({
   onChange,
   ...fieldProps
 }) {
+  const numberInputProps = useNumberInputProps();
   const [typed, setTyped] = useState(null);
 
   function getText() {
@@ -29,9 +31,9 @@ function NumberField({
   return (
     <TextField
       keyboardType="decimal-pad"
-      selectTextOnFocus
       value={getText()}
       onChange={handleChange}
+      {...numberInputProps}
       {...fieldProps}
     />
   );
