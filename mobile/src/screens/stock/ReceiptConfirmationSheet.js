@@ -28,6 +28,7 @@ export function ReceiptConfirmationSheet({ lines, ...sheetProps }) {
 
   return (
     <FormSheet
+      keepsInputOnClose
       title={t('stock.receipt.confirmTitle', { count: lines.length })}
       submitLabel={t('stock.receipt.confirm')}
       {...sheetProps}
