@@ -1,5 +1,7 @@
-import { toByteArray } from 'base64-js';
 import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
+
+// The 12-byte nonce is exactly 16 base64 characters, without padding.
+const NONCE_BASE64_LENGTH = 16;
 
 /** Returns a random 256-bit key as base64. */
 async function generateKey() {
@@ -16,11 +18,14 @@ async function importKey(keyText) {
     return sealedData.combined('bytes');
   }
 
-  async function decryptBytes(sealedBytes) {
-    const sealedData = AESSealedData.fromCombined(sealedBytes);
+  async function decryptSealedData(sealedData) {
     const bytes = await aesDecryptAsync(sealedData, key);
     // Android returns a buffer of Cipher.getOutputSize bytes, which may exceed the plaintext.
-    return bytes.subarray(0, sealedBytes.length - sealedData.ivSize - sealedData.tagSize);
+    return bytes.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
+  }
+
+  async function decryptBytes(sealedBytes) {
+    return decryptSealedData(AESSealedData.fromCombined(sealedBytes));
   }
 
   async function encryptText(text) {
@@ -29,8 +34,12 @@ async function importKey(keyText) {
   }
 
   async function decryptText(sealedBase64) {
-    // On Android, fromCombined accepts bytes only.
-    return new TextDecoder().decode(await decryptBytes(toByteArray(sealedBase64)));
+    // fromParts decodes base64 in native code. On Android, fromCombined accepts bytes only.
+    const sealedData = AESSealedData.fromParts(
+      sealedBase64.slice(0, NONCE_BASE64_LENGTH),
+      sealedBase64.slice(NONCE_BASE64_LENGTH),
+    );
+    return new TextDecoder().decode(await decryptSealedData(sealedData));
   }
 
   return { encryptText, decryptText, encryptBytes, decryptBytes };
