@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { IconAction } from './IconAction.js';
@@ -9,6 +10,17 @@ export function OverflowMenu({ actions, tone }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { runAction } = useAsyncAction((action) => action.onPress());
+
+  // Paper's Menu does not consume Android's Back, which would also close the screen.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   const visibleActions = actions.filter(Boolean);
   if (visibleActions.length === 0) return null;
 

@@ -11,6 +11,9 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer.js';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with drawing a signature.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function FirstDownload() {
   const { t } = useTranslation();
   const { syncEngine } = useClient();
@@ -26,7 +29,7 @@ export function SignedInNavigator({ navigationRef }) {
 
   return (
     <ThemedNavigationContainer ref={navigationRef}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
