@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme.js';
@@ -17,7 +17,11 @@ export function TabScreen({ title, subtitle, actions, headerContent, children })
   const isFocused = useIsFocused();
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isFocused}
+      style={[styles.screen, { backgroundColor: colors.page }]}
+    >
       {isFocused && <StatusBar style="light" />}
       <View
         style={[
@@ -43,7 +47,7 @@ export function TabScreen({ title, subtitle, actions, headerContent, children })
         {headerContent}
       </View>
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

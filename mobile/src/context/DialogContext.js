@@ -1,5 +1,5 @@
 import { createContext, use, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '../components/QuestionDialog.js';
 
@@ -29,7 +29,12 @@ export function DialogProvider({ children }) {
       {children}
       {question && (
         <Portal>
-          <QuestionDialog {...question} onAnswer={handleAnswer} />
+          <KeyboardAvoidingView behavior="padding" style={styles.filling}>
+            {/* Paper's Modal is positioned absolutely, so it ignores its parent's padding. */}
+            <View style={styles.filling}>
+              <QuestionDialog {...question} onAnswer={handleAnswer} />
+            </View>
+          </KeyboardAvoidingView>
         </Portal>
       )}
     </DialogContext>
@@ -44,3 +49,7 @@ export function DialogProvider({ children }) {
 export function useDialogs() {
   return use(DialogContext);
 }
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+});
