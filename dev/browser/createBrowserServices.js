@@ -19,6 +19,9 @@ export function createBrowserServices({ apiUrl }) {
     getNow: () => new Date().toISOString(),
     createId: () => crypto.randomUUID(),
     getLanguageCode: () => new Intl.Locale(navigator.language).language,
+    setNativeTheme: (theme) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     createWebSocket: (url) => new WebSocket(url),
     storage: createKeyValueStore('pheri-storage'),
     secureStore: createKeyValueStore('pheri-secure-store'),

@@ -17,6 +17,7 @@ function TypedDatePicker({ onConfirm }) {
 function createDeviceMocks() {
   return {
     getLanguageCode: () => 'en',
+    setNativeTheme: jest.fn(),
     DatePicker: TypedDatePicker,
     captureSignature: async () => PNG_BYTES,
     location: { getPosition: jest.fn() },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 import { camera } from './camera.js';
 import { captureSignature } from './captureSignature.js';
 import { cipher } from './cipher.js';
@@ -24,6 +25,8 @@ export function createDeviceServices({ apiUrl }) {
     getNow: () => new Date().toISOString(),
     createId: () => randomUUID(),
     getLanguageCode: () => getLocales()[0].languageCode,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     createWebSocket: (url) => new WebSocket(url),
     storage: AsyncStorage,
     secureStore,
