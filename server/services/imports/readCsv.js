@@ -5,14 +5,14 @@ import {
   HEADER_SEARCH_ROW_COUNT,
 } from '@pheri/domain/imports/findHeader.js';
 import Papa from 'papaparse';
-import { cleanRows } from './cleanRows.js';
+import { cleanRows, getMaxSheetRowCount } from './sheetRows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
 function parseRows(text, config, limits) {
-  const { data, errors } = Papa.parse(text, { ...config, newline: '\n' });
+  const { data, errors, meta } = Papa.parse(text, { ...config, newline: '\n' });
   const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells }));
-  return { rows: cleanRows(rows, limits), errors };
+  return { rows: cleanRows(rows, limits), errors, isTruncated: meta.truncated };
 }
 
 /** Returns the one sheet of a CSV file. */
@@ -24,7 +24,9 @@ export function readCsv(fileText, kind, limits) {
     return findHeader(kind, parseRows(text, config, limits).rows);
   });
 
-  const { rows, errors } = parseRows(text, { delimiter }, limits);
+  const config = { delimiter, preview: getMaxSheetRowCount(limits) };
+  const { rows, errors, isTruncated } = parseRows(text, config, limits);
+  if (isTruncated) throw createFileError('tooManyRows', { limit: limits.maxImportRowCount });
   if (errors.length > 0) throw createFileError('unclosedQuote', { rowNumber: errors[0].row + 1 });
   return { name: 'CSV', rows, isDelimited: true };
 }

@@ -81,3 +81,10 @@ test('refuses a workbook past maxImportUnpackedBytes', async () => {
 
   await assert.rejects(readCells(WORKBOOK_BYTES, limits), hasCause('unpackedTooLarge'));
 });
+
+test('stops reading a CSV file that is far past maxImportRowCount', async () => {
+  await assert.rejects(
+    readCells('Om\n'.repeat(50), { maxImportRowCount: 5 }),
+    hasCause('tooManyRows'),
+  );
+});

@@ -3,7 +3,7 @@ import { RuleError } from '@pheri/domain/common/RuleError.js';
 import { createFileError } from '@pheri/domain/imports/createFileError.js';
 import ExcelJS from 'exceljs';
 import yauzl from 'yauzl';
-import { cleanRows } from './cleanRows.js';
+import { cleanRows, getMaxSheetRowCount } from './sheetRows.js';
 import { getCellText } from './getCellText.js';
 
 const BYTES_PER_MB = 1024 * 1024;
@@ -23,9 +23,9 @@ async function assertUnpackedSize(bytes, maxBytes) {
   }
 }
 
-async function loadWorkbook(bytes, { maxImportUnpackedBytes, maxImportRowCount }) {
-  // Sheets also hold titles and empty rows that have only a format.
-  const maxRows = 2 * maxImportRowCount;
+async function loadWorkbook(bytes, limits) {
+  const { maxImportUnpackedBytes, maxImportRowCount } = limits;
+  const maxRows = getMaxSheetRowCount(limits);
   try {
     await assertUnpackedSize(bytes, maxImportUnpackedBytes);
     return await new ExcelJS.Workbook().xlsx.load(bytes, { ignoreNodes: IGNORED_NODES, maxRows });
