@@ -11,7 +11,7 @@ export function summarizeChecks(checks = []) {
 }
 
 /** Returns the ids of the active staff, and of anyone with one of a day's `dayBooks` or `checks`. */
-export function getExpectedUserIds({ users, dayBooks, checks }) {
+function getExpectedUserIds({ users, dayBooks, checks }) {
   return new Set([
     ...users.filter((user) => user.active && !canManage(user)).map((user) => user.id),
     ...dayBooks.map((dayBook) => dayBook.employeeId),
@@ -26,6 +26,15 @@ export function listDayAttendance({ users, dayBooks, checks }) {
   return sortByName(users)
     .filter((user) => expectedIds.has(user.id))
     .map((user) => ({ user, ...summarizeChecks(checksByUserId.get(user.id)) }));
+}
+
+/** Counts the `rows` of `listDayAttendance`. */
+export function countAttendance(rows) {
+  return {
+    expectedCount: rows.length,
+    checkedInCount: rows.filter((row) => row.checkIn).length,
+    unverifiedCount: rows.filter((row) => row.unverifiedCheck).length,
+  };
 }
 
 /**

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listDayAttendance, listEmployeeDays, summarizeChecks } from './attendanceDays.js';
+import {
+  countAttendance,
+  listDayAttendance,
+  listEmployeeDays,
+  summarizeChecks,
+} from './attendanceDays.js';
 import { listUnverifiedCauses } from './listUnverifiedCauses.js';
 
 const USERS = [
@@ -71,3 +76,15 @@ for (const [fields, expectedCauses] of [
     assert.deepEqual(listUnverifiedCauses(buildCheck(fields)), expectedCauses);
   });
 }
+
+test('an employee with an unverified check-out counts as checked in and as unverified', () => {
+  const users = [{ id: 'sunil', name: 'Sunil', role: 'staff', active: true }];
+  const checks = [
+    { userId: 'sunil', kind: 'in', verified: true },
+    { userId: 'sunil', kind: 'out', verified: false },
+  ];
+
+  const counts = countAttendance(listDayAttendance({ users, dayBooks: [], checks }));
+
+  assert.deepEqual(counts, { expectedCount: 1, checkedInCount: 1, unverifiedCount: 1 });
+});

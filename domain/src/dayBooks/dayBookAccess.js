@@ -22,9 +22,15 @@ export function canUseDayBook(user, dayBook) {
   return canManage(user) || dayBook.employeeId === user.id;
 }
 
-/** Returns whether `user` can add an entry to `dayBook` without an override. */
+/** Returns whether `user` can add an entry to `dayBook`, if there is one, without an override. */
 export function canAddEntries(user, dayBook) {
+  if (!dayBook) return false;
   return canUseDayBook(user, dayBook) && (dayBook.status !== 'closed' || isAdmin(user));
+}
+
+/** Staff collect in `dayBook`. A manager's collection needs none. */
+export function canAddCollection(user, dayBook) {
+  return canManage(user) || canAddEntries(user, dayBook);
 }
 
 /** Returns the day book if the user may use it, or the approver of the item named it. */

@@ -20,12 +20,12 @@ const PRODUCT_IDENTITY = {
   isIdentified: (product) => !hasGeneratedSku(product),
 };
 
-/** Returns `generateSku(name)`, which repeats neither itself nor any of `usedSkus`. */
+/** Returns `buildUnusedSku(name)`, which repeats neither itself nor any of `usedSkus`. */
 function createSkuGenerator(usedSkus) {
   const usedKeys = new Set(usedSkus.map(toMatchKey));
   const lastSuffixByBaseSku = new Map();
 
-  return function generateSku(name) {
+  return function buildUnusedSku(name) {
     const baseSku = getBaseSku(name);
     let suffix = lastSuffixByBaseSku.get(baseSku) ?? 1;
     let sku = baseSku;
@@ -55,7 +55,7 @@ export function planProductImport(
   const plan = createImportPlan('products', { records, groups, createId });
   const productsByRow = matchRows(rows, records, PRODUCT_IDENTITY);
   const skus = [...records, ...rows.map((row) => row.values)].map(({ sku }) => sku);
-  const generateSku = createSkuGenerator(skus.filter(Boolean));
+  const buildUnusedSku = createSkuGenerator(skus.filter(Boolean));
 
   for (const row of rows.filter(({ isRejected }) => !isRejected)) {
     const product = productsByRow.get(row);
@@ -71,7 +71,7 @@ export function planProductImport(
 
     if (product) plan.addUpdate(row.rowNumber, fields, product, toUpdatePayload);
     else {
-      const sku = fields.sku ?? generateSku(fields.name);
+      const sku = fields.sku ?? buildUnusedSku(fields.name);
       plan.addCreation(row.rowNumber, fields, { ...PRODUCT_DEFAULTS, sku });
     }
   }

@@ -1,4 +1,3 @@
-import { getExpectedUserIds } from '../attendance/attendanceDays.js';
 import { addDays, toIndiaDate } from '../common/indiaDate.js';
 import { sumBy } from '../common/lists.js';
 import { getOpenDifferencePaise } from '../dayBooks/dayBookCash.js';
@@ -31,17 +30,6 @@ export function summarizeDues(customers) {
   return {
     duePaise: sumBy(debtors, (customer) => customer.balancePaise),
     debtorCount: debtors.length,
-  };
-}
-
-/** Counts the check-ins among one day's `checks`. */
-export function countCheckIns({ users, dayBooks, checks }) {
-  const checkIns = checks.filter((check) => check.kind === 'in');
-
-  return {
-    checkedInCount: checkIns.length,
-    expectedCount: getExpectedUserIds({ users, dayBooks, checks }).size,
-    unverifiedCount: checkIns.filter((check) => !check.verified).length,
   };
 }
 

@@ -1,3 +1,4 @@
+import { canAddEntries } from '../dayBooks/dayBookAccess.js';
 import { getOperationName, OPERATIONS } from '../sync/operations.js';
 import { canManage } from '../users/roles.js';
 import { canOverride } from './overrides.js';
@@ -30,19 +31,25 @@ function isDayBookMissing({ entity, op, payload, dayBookId, details }) {
   return Boolean(payload?.dayBookId) || details.cause === 'noDayBook';
 }
 
-function canEdit(user, reviewItem) {
+function holdsDayBookCash({ dayBookId, paymentMode, receivedPaise }) {
+  return Boolean(dayBookId) && paymentMode === 'cash' && receivedPaise > 0;
+}
+
+function canEdit(user, reviewItem, dayBook) {
   const { entity, op, payload, code } = reviewItem;
   if (op !== 'create' || !EDITABLE_ENTITIES.includes(entity)) return false;
   if (code === 'DAY_BOOK_CLOSED' && !canOverride(user.role, code)) return false;
+  // The edited entry would go into another day book, or none, and take the expected cash with it.
+  if (holdsDayBookCash(reviewItem) && !canAddEntries(user, dayBook)) return false;
   const { roles, schema } = OPERATIONS[getOperationName(reviewItem)];
   return roles.includes(user.role) && schema.safeParse(payload).success;
 }
 
 /**
  * Returns what `user` can do with an open `reviewItem`, the most likely action first: 'approve',
- * 'chooseDayBook', 'retry', 'adjustStock', 'edit' and 'discard'.
+ * 'chooseDayBook', 'retry', 'adjustStock', 'edit' and 'discard'. `dayBook` is the item's, if cached.
  */
-export function listReviewActions(user, reviewItem) {
+export function listReviewActions(user, reviewItem, dayBook) {
   const { code } = reviewItem;
   if (isMalformed(reviewItem) || isDuplicate(reviewItem)) return ['discard'];
   if (isDayBookMissing(reviewItem)) {
@@ -51,7 +58,7 @@ export function listReviewActions(user, reviewItem) {
 
   const retry = !REQUEST_CODES.includes(code) && 'retry';
   const adjustStock = code === 'INSUFFICIENT_STOCK' && canManage(user) && 'adjustStock';
-  const edit = canEdit(user, reviewItem) && 'edit';
+  const edit = canEdit(user, reviewItem, dayBook) && 'edit';
   const actions = canOverride(user.role, code)
     ? ['approve', adjustStock, 'discard', retry, edit]
     : [retry, adjustStock, edit, 'discard'];

@@ -50,6 +50,20 @@ for (const [role, itemName, expectedActions] of ACTION_CASES) {
   });
 }
 
+const CASH_SALE_EDIT_CASES = [
+  ['manager', 'open', true],
+  ['manager', 'closed', false],
+  ['admin', 'closed', true],
+];
+
+for (const [role, status, isEditable] of CASH_SALE_EDIT_CASES) {
+  test(`${role} ${isEditable ? 'can' : 'cannot'} edit a cash sale whose day book is ${status}`, () => {
+    const sale = buildReviewItem('INSUFFICIENT_STOCK', { paymentMode: 'cash', receivedPaise: 100 });
+
+    assert.equal(listReviewActions({ role }, sale, { status }).includes('edit'), isEditable);
+  });
+}
+
 const ADVICE_CASES = [
   ['staff', 'a sale over the credit limit', 'askManager'],
   ['manager', 'a sale over the credit limit', 'approve'],

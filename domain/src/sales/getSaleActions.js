@@ -1,5 +1,5 @@
 import { isDateLocked } from '../business/entryTime.js';
-import { canAddEntries } from '../dayBooks/dayBookAccess.js';
+import { canAddCollection } from '../dayBooks/dayBookAccess.js';
 import { canManage, isAdmin } from '../users/roles.js';
 import { canRequestCancellation } from './cancelSale.js';
 import { getReturnableQty } from './saleQuantities.js';
@@ -26,13 +26,12 @@ function canCancelWithoutApproval(user, sale, saleDayBook) {
  */
 export function getSaleActions({ user, business, sale, customer, saleDayBook, ownDayBook }) {
   const isOnRoute = Boolean(customer);
-  const canTakeMoney = canManage(user) || (Boolean(ownDayBook) && canAddEntries(user, ownDayBook));
   const mayCancel = allowsCancellation(business, sale) && canRequestCancellation(user, sale);
   const needsApproval = !canCancelWithoutApproval(user, sale, saleDayBook);
 
   return {
     canDeliver: isOnRoute && sale.status === 'confirmed',
-    canCollect: isOnRoute && canTakeMoney && sale.balancePaise > 0,
+    canCollect: isOnRoute && canAddCollection(user, ownDayBook) && sale.balancePaise > 0,
     canReturn: isOnRoute && hasReturnableGoods(sale),
     canCancel: mayCancel && !needsApproval,
     canAskToCancel: mayCancel && needsApproval,

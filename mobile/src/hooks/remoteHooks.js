@@ -20,16 +20,21 @@ function useRefetchAfterSync({ refetch, isEnabled, isError }) {
   }, [store, syncEngine, refetch, isEnabled, isError]);
 }
 
+/** TanStack's `useQuery`, for server data that the user's own entries can change. */
+export function useRemoteQuery(options) {
+  const query = useQuery(options);
+  useRefetchAfterSync(query);
+  return query;
+}
+
 /** Reads `url` from the server. Returns a TanStack Query result; `options` are its options. */
 export function useRemoteData(url, params, options) {
   const { api } = useClient();
-  const query = useQuery({
+  return useRemoteQuery({
     queryKey: [url, params],
     queryFn: () => api.getJson(url, params),
     ...options,
   });
-  useRefetchAfterSync(query);
-  return query;
 }
 
 /**

@@ -1,18 +1,24 @@
-import { useEffect } from 'react';
-import { useRecordHistory } from './remoteHooks.js';
+import { useMemo } from 'react';
+import { useClient } from '../context/ClientContext.js';
+import { fetchAllRecords } from '../services/fetchAllRecords.js';
+import { mergeRecords } from '../services/mergeRecords.js';
+import { useRemoteQuery } from './remoteHooks.js';
 
 /**
- * Returns `{ records, query }`. `records` is `cachedRecords` if `isCached`. Otherwise it holds the
- * server's records of `entity` that match `filters`, and is undefined until the last page arrives.
+ * Returns `{ records, query }`. `records` is `cachedRecords` if `isCached`. Otherwise it also holds
+ * the server's records of `entity` that match `filters`, and is undefined until they have arrived.
  */
 export function useCompleteRecords(entity, filters, { cachedRecords, isCached }) {
-  const { records, query } = useRecordHistory(entity, filters, { enabled: !isCached });
-  const { hasNextPage, fetchNextPage, isSuccess, isFetching } = query;
+  const { api } = useClient();
+  const query = useRemoteQuery({
+    queryKey: ['allRecords', entity, filters],
+    queryFn: () => fetchAllRecords(api, entity, filters),
+    enabled: !isCached,
+  });
 
-  useEffect(() => {
-    if (isSuccess && hasNextPage && !isFetching) fetchNextPage();
-  }, [isSuccess, hasNextPage, isFetching, fetchNextPage, records]);
-
-  if (isCached) return { records: cachedRecords, query };
-  return { records: query.data && !hasNextPage ? records : undefined, query };
+  const records = useMemo(() => {
+    if (isCached) return cachedRecords;
+    return query.data && mergeRecords(cachedRecords, query.data);
+  }, [isCached, cachedRecords, query.data]);
+  return { records, query };
 }

@@ -1,25 +1,15 @@
 import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClient } from '../context/ClientContext.js';
+import { fetchAllRecords } from '../services/fetchAllRecords.js';
 import { mergeRecords } from '../services/mergeRecords.js';
+import { useRemoteQuery } from './remoteHooks.js';
 import { useRecordsBy, useStoreState } from './storeHooks.js';
-
-async function fetchAllPages(api, entity, dayBookId) {
-  const records = [];
-  let cursor;
-  do {
-    const page = await api.getJson(`/records/${entity}`, { dayBookId, cursor });
-    records.push(...page.records);
-    cursor = page.cursor;
-  } while (cursor);
-  return records;
-}
 
 async function fetchEntries(api, dayBookId) {
   const [sales, collections, creditNotes, visits] = await Promise.all(
     ['sale', 'collection', 'creditNote', 'visit'].map((entity) =>
-      fetchAllPages(api, entity, dayBookId),
+      fetchAllRecords(api, entity, { dayBookId }),
     ),
   );
   return { sales, collections, creditNotes, visits };
@@ -49,7 +39,7 @@ export function useDayBookEntries(dayBook) {
   const { api } = useClient();
   const cached = useCachedEntries(dayBook);
   const isCached = useStoreState((state) => dayBook.date >= state.historyStartDate);
-  const query = useQuery({
+  const query = useRemoteQuery({
     queryKey: ['dayBookEntries', dayBook.id],
     queryFn: () => fetchEntries(api, dayBook.id),
     enabled: !isCached,

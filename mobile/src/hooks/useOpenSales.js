@@ -1,10 +1,9 @@
 import { getEarlierDuePaise } from '@pheri/domain/balances/previewAllocations.js';
 import { sortBy } from '@pheri/domain/common/lists.js';
 import { canManage } from '@pheri/domain/users/roles.js';
-import { useEffect, useMemo } from 'react';
-import { mergeRecords } from '../services/mergeRecords.js';
-import { useRecordHistory } from './remoteHooks.js';
+import { useMemo } from 'react';
 import { useCurrentUser, useRecordsBy } from './storeHooks.js';
+import { useCompleteRecords } from './useCompleteRecords.js';
 
 const isOpen = (sale) => sale.balancePaise > 0;
 
@@ -14,23 +13,12 @@ const isOpen = (sale) => sale.balancePaise > 0;
  */
 export function useOpenSales(customer) {
   const user = useCurrentUser();
-  const cachedSales = useRecordsBy('sale', 'customerId', customer.id);
-  const needsServer = canManage(user) && getEarlierDuePaise(customer, cachedSales) > 0;
+  const cachedRecords = useRecordsBy('sale', 'customerId', customer.id);
+  const isCached = !canManage(user) || getEarlierDuePaise(customer, cachedRecords) <= 0;
   const filters = { customerId: customer.id, isUnpaid: true };
-  const { records, query } = useRecordHistory('sale', filters, { enabled: needsServer });
-  const { hasNextPage, fetchNextPage, isSuccess } = query;
+  const { records, query } = useCompleteRecords('sale', filters, { cachedRecords, isCached });
 
-  useEffect(() => {
-    if (hasNextPage) fetchNextPage();
-  }, [hasNextPage, fetchNextPage, records]);
-
-  const openSales = useMemo(
-    () =>
-      sortBy(
-        mergeRecords(cachedSales, needsServer ? records : []).filter(isOpen),
-        (sale) => sale.createdAt,
-      ),
-    [cachedSales, needsServer, records],
-  );
-  return { openSales, isComplete: !needsServer || (isSuccess && !hasNextPage), query };
+  const sales = records ?? cachedRecords;
+  const openSales = useMemo(() => sortBy(sales.filter(isOpen), (sale) => sale.createdAt), [sales]);
+  return { openSales, isComplete: Boolean(records), query };
 }

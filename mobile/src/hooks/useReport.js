@@ -6,7 +6,8 @@ import { canManage } from '@pheri/domain/users/roles.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useClient } from '../context/ClientContext.js';
-import { useRemoteData } from './remoteHooks.js';
+import { requireSync } from '../services/requireSync.js';
+import { useRemoteQuery } from './remoteHooks.js';
 import { useCurrentUser } from './storeHooks.js';
 import { useToday } from './useToday.js';
 
@@ -47,11 +48,11 @@ export function useReport(type, { from, to, routeId, employeeId }) {
 
   const url = `/reports/${type}`;
   async function fetchAfterSync() {
-    const hasUnsentItems = store.getState().outbox.length > 0;
-    if (hasUnsentItems && !(await syncEngine.runSync())) throw syncEngine.getState().lastError;
+    if (store.getState().outbox.length > 0) await requireSync(syncEngine);
     return api.getJson(url, filter);
   }
-  const query = useRemoteData(url, filter, {
+  const query = useRemoteQuery({
+    queryKey: [url, filter],
     queryFn: fetchAfterSync,
     enabled: isFocused && !cachedReport,
   });

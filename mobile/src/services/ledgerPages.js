@@ -1,5 +1,6 @@
 import { buildLedger } from '@pheri/domain/balances/buildLedger.js';
 import { mergeRecords } from './mergeRecords.js';
+import { requireSync } from './requireSync.js';
 
 // A page is `{ sales, collections, creditNotes, startDate }`.
 
@@ -25,9 +26,7 @@ export function mergeLedgerPages(cachedPage, olderPages) {
 /** Returns a customer's ledger for `range`. Needs a connection if that starts before the cache. */
 export async function loadStatement({ api, store, syncEngine }, customerId, range) {
   // The server's records must not be newer than the cached balance.
-  if (range.from < store.getState().historyStartDate && !(await syncEngine.runSync())) {
-    throw syncEngine.getState().lastError;
-  }
+  if (range.from < store.getState().historyStartDate) await requireSync(syncEngine);
   const { tables, historyStartDate } = store.getState();
   const customer = tables.customer.getRecord(customerId);
   const listCached = (entity) => tables[entity].listRecordsBy('customerId', customerId);

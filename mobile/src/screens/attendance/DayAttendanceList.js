@@ -1,3 +1,4 @@
+import { countAttendance } from '@pheri/domain/attendance/attendanceDays.js';
 import { addDays } from '@pheri/domain/common/indiaDate.js';
 import { useTranslation } from 'react-i18next';
 import { EmployeeAvatar } from '../../components/EmployeeAvatar.js';
@@ -17,14 +18,13 @@ const getRowKey = (row) => row.user.id;
 
 function DayTiles({ rows }) {
   const { t } = useTranslation();
-  const checkedInCount = rows.filter((row) => row.checkIn).length;
-  const unverifiedCount = rows.filter((row) => row.unverifiedCheck).length;
+  const { checkedInCount, expectedCount, unverifiedCount } = countAttendance(rows);
   return (
     <MetricTiles>
       <MetricTile
         edge="success"
         label={t('home.tiles.checkedIn')}
-        value={t('home.ratio', { value: checkedInCount, total: rows.length })}
+        value={t('home.ratio', { value: checkedInCount, total: expectedCount })}
       />
       <MetricTile
         edge="warning"

@@ -14,6 +14,7 @@ import { useNewId } from '../../hooks/useNewId.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useSaveWithApproval } from '../../hooks/useSaveWithApproval.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { describeBalance } from '../../locales/describeBalance.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { CollectionFields } from './CollectionFields.js';
 
@@ -26,14 +27,14 @@ function DebtorField() {
     () => customers.filter((customer) => customer.balancePaise > 0),
     [customers],
   );
-  const describeDue = (customer) => t('entries.due', { amountPaise: customer.balancePaise });
+
   return (
     <BoundField
       name="customerId"
       as={RecordSelectField}
       label={t('customers.shop')}
       records={debtors}
-      getSubtitle={describeDue}
+      getSubtitle={(customer) => describeBalance(t, customer)}
     />
   );
 }

@@ -1,12 +1,11 @@
-import { canAddEntries } from '@pheri/domain/dayBooks/dayBookAccess.js';
-import { canManage } from '@pheri/domain/users/roles.js';
+import { canAddCollection, canAddEntries } from '@pheri/domain/dayBooks/dayBookAccess.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
-import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Flex.js';
 import { IconAction } from '../../components/IconAction.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { OverflowMenu } from '../../components/OverflowMenu.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useServices } from '../../context/RuntimeContext.js';
@@ -52,9 +51,8 @@ function EntryActions({ customer, dayBookId }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const dayBook = useEntryDayBook(dayBookId);
-  const hasDayBook = dayBook !== undefined && canAddEntries(user, dayBook);
-  const canSell = hasDayBook && customer.active;
-  const canCollect = (hasDayBook || canManage(user)) && customer.balancePaise > 0;
+  const canSell = canAddEntries(user, dayBook) && customer.active;
+  const canCollect = canAddCollection(user, dayBook) && customer.balancePaise > 0;
   const params = { customerId: customer.id, dayBookId };
   if (!canSell && !canCollect) return null;
 
@@ -88,13 +86,12 @@ export default function CustomerLedgerScreen({ route: { params } }) {
   const route = useRecord('route', customer?.routeId);
   if (!customer) {
     return (
-      <StackScreen title={t('customers.shop')}>
-        <EmptyState
-          icon="store-off-outline"
-          title={t('customers.missing')}
-          message={t('customers.missingHint')}
-        />
-      </StackScreen>
+      <MissingRecord
+        title={t('customers.shop')}
+        icon="store-off-outline"
+        reason={t('customers.missing')}
+        message={t('customers.missingHint')}
+      />
     );
   }
 

@@ -1,5 +1,6 @@
 import { isOverCreditLimit } from '@pheri/domain/balances/creditLimit.js';
-import { sortBy, sortByName, sumBy } from '@pheri/domain/common/lists.js';
+import { sortBy, sortByName } from '@pheri/domain/common/lists.js';
+import { summarizeDues } from '@pheri/domain/overview/overviewFigures.js';
 import { canManage } from '@pheri/domain/users/roles.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +12,10 @@ import { IconAction } from '../../components/IconAction.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
-import { useCurrentUser, useRecords } from '../../hooks/storeHooks.js';
+import { useCurrentUser, useRecordOptions, useRecords } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { getCustomerSearchText } from '../../services/getCustomerSearchText.js';
 
 const FILTERS = {
   all: (customer) => customer.active || customer.balancePaise !== 0,
@@ -21,8 +23,6 @@ const FILTERS = {
   overLimit: (customer) => isOverCreditLimit(customer),
   inactive: (customer) => !customer.active,
 };
-
-const getSearchText = (customer) => `${customer.name} ${customer.phone ?? ''}`;
 
 function selectCustomers(customers, filter, routeId) {
   const selected = customers.filter(
@@ -79,15 +79,12 @@ export default function CustomersScreen({ navigation, route: { params } }) {
     () => selectCustomers(customers, filter, routeId),
     [customers, filter, routeId],
   );
-  const duePaise = useMemo(
-    () => sumBy(selected, (customer) => Math.max(0, customer.balancePaise)),
-    [selected],
-  );
-  const matches = useSearch(selected, getSearchText, query);
+  const { duePaise } = useMemo(() => summarizeDues(selected), [selected]);
+  const matches = useSearch(selected, getCustomerSearchText, query);
   const canAdd = canManage(user) || routes.length > 0;
   const openForm = () => navigation.navigate('CustomerForm', { routeId });
 
-  const routeOptions = sortByName(routes).map(({ id, name }) => ({ value: id, label: name }));
+  const routeOptions = useRecordOptions('route');
   const header = (
     <>
       <SearchField placeholder={t('customers.search')} value={query} onChange={setQuery} />

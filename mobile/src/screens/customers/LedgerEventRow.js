@@ -4,7 +4,7 @@ import { EntryRow } from '../../components/EntryRow.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { describeLedgerEvent } from '../../locales/describeLedgerEvent.js';
 
-function describeBalance(t, balancePaise) {
+function describeRunningBalance(t, balancePaise) {
   const amountPaise = Math.abs(balancePaise);
   return balancePaise < 0
     ? t('customers.ledger.advanceAfter', { amountPaise })
@@ -18,7 +18,7 @@ export function LedgerEventRow({ event }) {
   const subtitle = joinDetails(
     t('format.shortDate', { value: event.date }),
     kind === 'sale' && creditPaise > 0 && t('customers.ledger.paid', { amountPaise: creditPaise }),
-    describeBalance(t, event.balancePaise),
+    describeRunningBalance(t, event.balancePaise),
   );
   const rowProps = { entity, record, subtitle };
   const change = formatShortMoney(debitPaise - creditPaise);

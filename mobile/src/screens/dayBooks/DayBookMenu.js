@@ -5,7 +5,7 @@ import { OverflowMenu } from '../../components/OverflowMenu.js';
 import { showToast } from '../../components/ToastHost.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useDialogs } from '../../context/DialogContext.js';
-import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
+import { useCurrentUser, useRecord, useRecords } from '../../hooks/storeHooks.js';
 
 /** The menu of the Day book tab (`isOnTab`) and of one day book. `dayBook` is optional. */
 export function DayBookMenu({ dayBook, isEmpty, isOnTab }) {
@@ -15,6 +15,7 @@ export function DayBookMenu({ dayBook, isEmpty, isOnTab }) {
   const { askConfirmation } = useDialogs();
   const user = useCurrentUser();
   const routeId = useRecord('route', dayBook?.routeId)?.id;
+  const hasRoutes = useRecords('route').length > 0;
   const dayBookId = dayBook?.id;
   const isClosed = dayBook?.status === 'closed';
   const isUnclosed = dayBook && !isClosed;
@@ -55,7 +56,8 @@ export function DayBookMenu({ dayBook, isEmpty, isOnTab }) {
   });
   const actions = [
     buildLink('store-outline', t('dayBooks.menu.customers'), 'Customers'),
-    buildLink('store-plus-outline', t('dayBooks.menu.addCustomer'), 'CustomerForm', { routeId }),
+    (hasRoutes || canManage(user)) &&
+      buildLink('store-plus-outline', t('dayBooks.menu.addCustomer'), 'CustomerForm', { routeId }),
     buildLink('text-box-search-outline', t('dayBooks.menu.findInvoice'), 'Invoices'),
     buildLink('truck-delivery-outline', t('dayBooks.menu.deliveries'), 'Deliveries', {
       routeId: isDeliveryRound ? undefined : routeId,

@@ -5,7 +5,8 @@ import { joinDetails } from '../../locales/joinDetails.js';
 import { DayBookBody } from './DayBookBody.js';
 import { DayBookLoader } from './DayBookLoader.js';
 import { DayBookMenu } from './DayBookMenu.js';
-import { describeProgress, useDayBookDetails } from './useDayBookDetails.js';
+import { describeProgress } from './stopTexts.js';
+import { useDayBookDetails } from './useDayBookDetails.js';
 
 function LoadedDayBook({ dayBook }) {
   const { t } = useTranslation();

@@ -16,7 +16,8 @@ import { DayBookBody } from './DayBookBody.js';
 import { DayBookFilterAction } from './DayBookFilterAction.js';
 import { DayBookList } from './DayBookList.js';
 import { DayBookMenu } from './DayBookMenu.js';
-import { describeProgress, useDayBookDetails } from './useDayBookDetails.js';
+import { describeProgress } from './stopTexts.js';
+import { useDayBookDetails } from './useDayBookDetails.js';
 import { useDayBookFilters } from './useDayBookFilters.js';
 
 function OwnDayBook({ dayBook }) {

@@ -10,7 +10,7 @@ import { OlderRecordsFooter } from '../../components/RemoteStatus.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { SPACING } from '../../constants/theme.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeProgress } from './useDayBookDetails.js';
+import { describeProgress } from './stopTexts.js';
 
 /** A day book's sales, money by mode, discounts, write-offs and the cash to hand over. */
 export function DayBookTotals({ details }) {

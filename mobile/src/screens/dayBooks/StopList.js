@@ -9,6 +9,7 @@ import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
+import { getCustomerSearchText } from '../../services/getCustomerSearchText.js';
 import { ExpandedStopCard } from './ExpandedStopCard.js';
 import { NoOrderSheet } from './NoOrderSheet.js';
 import { StopRow } from './StopRow.js';
@@ -23,7 +24,7 @@ const STOP_FILTERS = {
   deliver: (stop) => stop.orders.length > 0,
 };
 
-const getSearchText = ({ customer }) => `${customer.name} ${customer.phone ?? ''}`;
+const getSearchText = ({ customer }) => getCustomerSearchText(customer);
 
 function NoStopsState({ routeId, isFiltered }) {
   const { t } = useTranslation();

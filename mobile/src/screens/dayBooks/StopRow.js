@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { joinDetails } from '../../locales/joinDetails.js';
-import { describeStop } from './describeStop.js';
+import { describeStop } from './stopTexts.js';
 
 function StopMarker({ stop }) {
   if (!stop.visitedAt) return <IconCircle text={stop.position} />;

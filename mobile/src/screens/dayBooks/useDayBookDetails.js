@@ -20,20 +20,5 @@ export function useDayBookDetails(dayBook) {
   );
   const entryRows = useMemo(() => listEntryRows(entries, reviewEntries), [entries, reviewEntries]);
 
-  return {
-    dayBook,
-    entries,
-    isComplete,
-    query,
-    ...progress,
-    expectedCashPaise,
-    reviewEntries,
-    entryRows,
-  };
-}
-
-/** Returns '12 of 32 visited', or nothing where the phone lacks the entries or the customers. */
-export function describeProgress(t, { isComplete, stops, visitedCount }) {
-  if (!isComplete || stops.length === 0) return undefined;
-  return t('dayBooks.progress', { visitedCount, stopCount: stops.length });
+  return { dayBook, entries, isComplete, query, ...progress, expectedCashPaise, entryRows };
 }

@@ -1,5 +1,9 @@
 import { priceReturn } from '@pheri/domain/creditNotes/priceReturn.js';
-import { EMPTY_RETURN_ENTRY, splitReturnEntry } from '@pheri/domain/creditNotes/returnEntries.js';
+import {
+  buildReturnEntries,
+  changeReturnEntry,
+  splitReturnEntry,
+} from '@pheri/domain/creditNotes/returnEntries.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
@@ -23,17 +27,13 @@ export function DeliveryForm({ order }) {
   const saveWithSignature = useSaveWithSignature(signatureRef);
   const [isSigned, setIsSigned] = useState(false);
   const [hasRefusal, setHasRefusal] = useState(false);
-  const [refusals, setRefusals] = useState(() =>
-    order.lines.map((_line, lineIndex) => ({ ...EMPTY_RETURN_ENTRY, lineIndex })),
-  );
+  const [refusals, setRefusals] = useState(() => buildReturnEntries(order));
   const [saveError, setSaveError] = useState(null);
   const refusedLines = hasRefusal ? refusals.flatMap(splitReturnEntry) : [];
   useDiscardGuard(isSigned || refusedLines.length > 0);
 
   function changeRefusal(lineIndex, changes) {
-    setRefusals((previous) =>
-      previous.map((entry) => (entry.lineIndex === lineIndex ? { ...entry, ...changes } : entry)),
-    );
+    setRefusals((previous) => changeReturnEntry(previous, lineIndex, changes));
   }
 
   function buildIntents(signatureKey) {

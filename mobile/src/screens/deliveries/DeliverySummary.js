@@ -1,5 +1,4 @@
-import { canAddEntries } from '@pheri/domain/dayBooks/dayBookAccess.js';
-import { canManage } from '@pheri/domain/users/roles.js';
+import { canAddCollection } from '@pheri/domain/dayBooks/dayBookAccess.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
@@ -18,8 +17,7 @@ export function DeliverySummary({ sale, customer: { name, balancePaise } }) {
   const user = useCurrentUser();
   const dayBook = useEntryDayBook();
   const creditNotes = useRecordsBy('creditNote', 'saleId', sale.id);
-  const hasOpenDayBook = Boolean(dayBook) && canAddEntries(user, dayBook);
-  const canCollect = balancePaise > 0 && (hasOpenDayBook || canManage(user));
+  const canCollect = balancePaise > 0 && canAddCollection(user, dayBook);
 
   return (
     <>

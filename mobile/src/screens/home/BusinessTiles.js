@@ -1,7 +1,7 @@
+import { countAttendance } from '@pheri/domain/attendance/attendanceDays.js';
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import {
   compareWithLastWeek,
-  countCheckIns,
   OVERDUE_DAY_COUNT,
   summarizeDues,
 } from '@pheri/domain/overview/overviewFigures.js';
@@ -10,7 +10,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricTile, MetricTiles } from '../../components/MetricTile.js';
 import { useServices } from '../../context/RuntimeContext.js';
-import { useRecords, useRecordsBy, useStoreState } from '../../hooks/storeHooks.js';
+import { useRecords, useStoreState } from '../../hooks/storeHooks.js';
+import { useDayAttendance } from '../../hooks/useDayAttendance.js';
 import { useToday } from '../../hooks/useToday.js';
 import { TodayTiles } from './TodayTiles.js';
 import { useTodaySummary } from './useTodaySummary.js';
@@ -47,11 +48,8 @@ function CheckedInTile() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = useToday();
-  const { checkedInCount, expectedCount, unverifiedCount } = countCheckIns({
-    users: useRecords('user'),
-    dayBooks: useRecordsBy('dayBook', 'date', date),
-    checks: useRecordsBy('attendance', 'date', date),
-  });
+  const { rows = [] } = useDayAttendance(date);
+  const { checkedInCount, expectedCount, unverifiedCount } = countAttendance(rows);
   const caption =
     unverifiedCount > 0
       ? t('home.tiles.unverified', { unverifiedCount })

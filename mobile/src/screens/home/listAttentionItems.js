@@ -1,12 +1,13 @@
 import { sortBy, sumBy } from '@pheri/domain/common/lists.js';
 import { hasUnsettledCash, isLeftOpen } from '@pheri/domain/dayBooks/dayBookCash.js';
 import { summarizeUnsettledCash } from '@pheri/domain/overview/overviewFigures.js';
-import { isLowOnStock } from '@pheri/domain/stock/stockLevels.js';
+import { filterProducts } from '@pheri/domain/products/filterProducts.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { sumUnbookedPaise } from '../../services/review/listReviewEntries.js';
 
 function describeReview(t, entries) {
-  const amountPaise = sumBy(entries, (entry) => entry.amountPaise);
+  const amountPaise = sumUnbookedPaise(entries);
   return {
     icon: 'alert-circle-outline',
     iconTone: 'warning',
@@ -75,7 +76,7 @@ export function listAttentionItems(t, { reviewEntries, dayBooks, products, order
     [describeReview, reviewEntries],
     [describeUnsettledCash, dayBooks.filter(hasUnsettledCash)],
     [describeLeftOpen, dayBooks.filter((dayBook) => isLeftOpen(dayBook, today))],
-    [describeLowStock, products.filter((product) => product.active && isLowOnStock(product))],
+    [describeLowStock, filterProducts(products, 'lowStock')],
     [describeOrders, orders],
   ]
     .filter(([, records]) => records.length > 0)

@@ -12,6 +12,7 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { useSaleHistory } from '../../hooks/useSaleHistory.js';
 import { useToday } from '../../hooks/useToday.js';
+import { describeRange } from '../../locales/describeRange.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 
 const ALL_DATES = {};
@@ -52,11 +53,6 @@ function DateChips({ range, onChange }) {
   );
 }
 
-function describeRange(t, { from, to }) {
-  if (!from) return null;
-  return from === to ? t('format.date', { value: from }) : t('invoices.dateRange', { from, to });
-}
-
 export default function InvoicesScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -93,7 +89,12 @@ export default function InvoicesScreen({ route: { params = {} } }) {
   return (
     <StackScreen
       title={t('invoices.title')}
-      subtitle={joinDetails(customer?.name, route?.name, employee?.name, describeRange(t, range))}
+      subtitle={joinDetails(
+        customer?.name,
+        route?.name,
+        employee?.name,
+        range.from && describeRange(t, range),
+      )}
     >
       <RecordList
         records={sales}

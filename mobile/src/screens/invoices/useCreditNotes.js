@@ -1,6 +1,7 @@
 import { sortBy, sumBy } from '@pheri/domain/common/lists.js';
 import { useRecordHistory } from '../../hooks/remoteHooks.js';
 import { useRecordsBy } from '../../hooks/storeHooks.js';
+import { mergeRecords } from '../../services/mergeRecords.js';
 
 /**
  * Returns the cached credit notes of the customer of `sale`, oldest first. Those against the sale
@@ -14,6 +15,5 @@ export function useCreditNotes(sale) {
     { saleId: sale.id },
     { enabled: cachedPaise < sale.creditedPaise },
   );
-  const notesById = new Map([...fetchedNotes, ...cachedNotes].map((note) => [note.id, note]));
-  return sortBy([...notesById.values()], (note) => note.createdAt);
+  return sortBy(mergeRecords(cachedNotes, fetchedNotes), (note) => note.createdAt);
 }

@@ -2,12 +2,12 @@ import { addDays, toIndiaDate } from '@pheri/domain/common/indiaDate.js';
 import { groupBy, sortBy } from '@pheri/domain/common/lists.js';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useClient } from '../../context/ClientContext.js';
 import { useRecords } from '../../hooks/storeHooks.js';
@@ -61,11 +61,7 @@ export default function NotificationsScreen() {
 
   function renderRow(row) {
     if (!row.isDayHeading) return <NotificationRow notification={row} />;
-    return (
-      <AppText variant="label" tone="muted" role="heading">
-        {describeDay(t, row.id, today)}
-      </AppText>
-    );
+    return <SectionHeading title={describeDay(t, row.id, today)} />;
   }
 
   function renderEmptyState() {

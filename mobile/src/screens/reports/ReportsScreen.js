@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
+import { FilterAction } from '../../components/FilterAction.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useCurrentUser } from '../../hooks/storeHooks.js';
 import { useToday } from '../../hooks/useToday.js';
 import { describeRange } from '../../locales/describeRange.js';
+import { ActiveFilterNotice } from './ActiveFilterNotice.js';
 import { RangeChips, usePeriodRange } from './RangeChips.js';
 import { ReportBody } from './ReportBody.js';
-import { ActiveFilterNotice, FilterAction } from './ReportFilters.js';
 
 const TYPES = [
   'daily-sales',
@@ -53,7 +54,14 @@ export default function ReportsScreen({ route: { params }, navigation }) {
     <TabScreen
       title={t('common.tabs.Reports')}
       subtitle={hasRange ? describeRange(t, filter) : t('reports.range.asOn', { date: today })}
-      actions={<FilterAction filter={filter} onChange={updateSelection} />}
+      actions={
+        <FilterAction
+          title={t('reports.filters.title')}
+          tone="onBrand"
+          filter={filter}
+          onChange={updateSelection}
+        />
+      }
       headerContent={
         <View style={styles.headerContent}>
           {hasRange ? (

@@ -1,7 +1,8 @@
 import { priceReturn } from '@pheri/domain/creditNotes/priceReturn.js';
 import {
-  EMPTY_RETURN_ENTRY,
-  mergeReturnLines,
+  buildReturnEntries,
+  changeReturnEntry,
+  limitToReturnable,
   splitReturnEntry,
 } from '@pheri/domain/creditNotes/returnEntries.js';
 import { hasReturnableGoods } from '@pheri/domain/sales/getSaleActions.js';
@@ -22,25 +23,9 @@ import { ReturnFormFrame } from './ReturnFormFrame.js';
 
 const MIN_SEARCHABLE_LINE_COUNT = 7;
 
-function buildInitialEntries(sale, resentLines = []) {
-  const entries = sale.lines.map((_line, lineIndex) => ({ ...EMPTY_RETURN_ENTRY, lineIndex }));
-  for (const entry of mergeReturnLines(resentLines)) {
-    if (entries[entry.lineIndex]) entries[entry.lineIndex] = entry;
-  }
-  return entries;
-}
-
-/** Limits `entries` to what is still returnable, since another return can sync in meanwhile. */
-function limitToReturnable(entries, sale) {
-  return entries.flatMap((entry) => {
-    const returnableQty = getReturnableQty(sale.lines[entry.lineIndex]);
-    return returnableQty > 0 ? [{ ...entry, qty: Math.min(entry.qty, returnableQty) }] : [];
-  });
-}
-
 function ReturnableLines({ sale, resentPayload }) {
   const { t } = useTranslation();
-  const [initialEntries] = useState(() => buildInitialEntries(sale, resentPayload?.lines));
+  const [initialEntries] = useState(() => buildReturnEntries(sale, resentPayload?.lines));
   const [typedEntries, setTypedEntries] = useState(initialEntries);
   const [query, setQuery] = useState('');
   const entries = limitToReturnable(typedEntries, sale);
@@ -48,9 +33,7 @@ function ReturnableLines({ sale, resentPayload }) {
   const searchEntries = createSearch(entries, ({ lineIndex }) => sale.lines[lineIndex].productName);
 
   function updateEntry(lineIndex, changes) {
-    setTypedEntries((previous) =>
-      previous.map((entry) => (entry.lineIndex === lineIndex ? { ...entry, ...changes } : entry)),
-    );
+    setTypedEntries((previous) => changeReturnEntry(previous, lineIndex, changes));
   }
 
   function renderRow(entry) {

@@ -4,8 +4,7 @@ import {
 } from '@pheri/domain/creditNotes/creditNoteSchemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState.js';
-import { StackScreen } from '../../components/StackScreen.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { InvoicedReturnForm } from './InvoicedReturnForm.js';
 import { ReturnBillChooser } from './ReturnBillChooser.js';
@@ -32,9 +31,5 @@ export default function NewReturnScreen({ route: { params } }) {
   }
   if (customerId) return <ReturnBillChooser customerId={customerId} />;
 
-  return (
-    <StackScreen title={t('returns.title')}>
-      <EmptyState icon="alert-circle-outline" title={t('errors.NOT_FOUND.default')} />
-    </StackScreen>
-  );
+  return <MissingRecord title={t('returns.title')} icon="alert-circle-outline" />;
 }

@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from '@pheri/domain/common/lists.js';
+import { sortBy } from '@pheri/domain/common/lists.js';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -10,6 +10,7 @@ import { useRecords, useTable } from '../../hooks/storeHooks.js';
 import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { sumUnbookedPaise } from '../../services/review/listReviewEntries.js';
 import { ReviewCard } from './ReviewCard.js';
 import ReviewEntryScreen from './ReviewEntryScreen.js';
 
@@ -20,7 +21,7 @@ const renderCard = (entry) => <ReviewCard entry={entry} />;
 
 function describeTotals(t, entries) {
   if (entries.length === 0) return undefined;
-  const totalPaise = sumBy(entries, (entry) => entry.amountPaise);
+  const totalPaise = sumUnbookedPaise(entries);
   return joinDetails(
     t('review.entryCount', { count: entries.length }),
     totalPaise > 0 && t('format.money', { value: totalPaise }),

@@ -12,7 +12,7 @@ import { joinDetails } from '../../locales/joinDetails.js';
 import { ReviewFields } from './ReviewFields.js';
 import { ReviewLines } from './ReviewLines.js';
 
-function CustomerRow({ customer }) {
+function BalanceAndLimitRow({ customer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: customerId, name, balancePaise, creditLimitPaise } = customer;
@@ -41,7 +41,7 @@ export function ReviewDetails({ entry }) {
   return (
     <>
       <RowGroup>
-        {customer && <CustomerRow customer={customer} />}
+        {customer && <BalanceAndLimitRow customer={customer} />}
         {sale && <EntryRow entity="sale" record={sale} />}
       </RowGroup>
       <ReviewLines title={t('review.items')} lines={details.lines} sale={sale} />

@@ -1,15 +1,16 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { calculateLineAmounts } from '@pheri/domain/sales/saleAmounts.js';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { useRecord } from '../../hooks/storeHooks.js';
+import { describeLineQty } from '../../locales/invoiceTexts.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 
-function describeLineQuantity(t, { qty, isCase, unitPricePaise }, unit = '') {
+function describeQtyAndPrice(t, { qty, isCase, unitPricePaise }, unit = '') {
   if (qty === null) return null;
-  const quantity = isCase ? t('common.cases', { count: qty }) : `${qty} ${unit}`.trim();
+  const quantity = describeLineQty(t, { qty, isCase, unit }).trim();
   return unitPricePaise === null ? quantity : `${quantity} × ${formatShortMoney(unitPricePaise)}`;
 }
 
@@ -30,7 +31,7 @@ function LineRow({ line, invoiceLine }) {
     <ListRow
       title={product?.name ?? t('review.unknownProduct')}
       subtitle={joinDetails(
-        describeLineQuantity(t, line, product?.unit),
+        describeQtyAndPrice(t, line, product?.unit),
         discountBp > 0 && t('review.lineDiscount', { discountBp }),
         taxRateBp > 0 && !line.priceIncludesTax && t('review.lineTax', { taxRateBp }),
         freeQty > 0 && t('review.lineFree', { freeQty }),
@@ -46,9 +47,7 @@ export function ReviewLines({ title, lines, sale }) {
   if (!lines?.length) return null;
   return (
     <>
-      <AppText variant="label" tone="muted" role="heading">
-        {title}
-      </AppText>
+      <SectionHeading title={title} />
       <RowGroup>
         {lines.map((line, index) => (
           <LineRow key={index} line={line} invoiceLine={sale?.lines[line.lineIndex]} />

@@ -1,5 +1,5 @@
 import { listReviewActions } from '@pheri/domain/review/reviewActions.js';
-import { useCurrentUser } from '../../hooks/storeHooks.js';
+import { useCurrentUser, useRecord } from '../../hooks/storeHooks.js';
 
 const MAIN_ACTION_COUNT = 2;
 
@@ -11,7 +11,8 @@ export function isAwaitingDecision(entry) {
 /** Returns the user's `mainActions` on `entry`, the most likely one last, and the `otherActions`. */
 export function useReviewActions(entry) {
   const user = useCurrentUser();
-  const actions = isAwaitingDecision(entry) ? listReviewActions(user, entry) : [];
+  const dayBook = useRecord('dayBook', entry.dayBookId);
+  const actions = isAwaitingDecision(entry) ? listReviewActions(user, entry, dayBook) : [];
   return {
     mainActions: actions.slice(0, MAIN_ACTION_COUNT).reverse(),
     otherActions: actions.slice(MAIN_ACTION_COUNT),

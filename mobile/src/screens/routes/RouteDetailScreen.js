@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
 import { IconCircle } from '../../components/IconCircle.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { StackScreen } from '../../components/StackScreen.js';
@@ -69,9 +70,11 @@ export default function RouteDetailScreen({ navigation, route: { params } }) {
   const openScreen = (name) => navigation.navigate(name, { routeId: params.routeId });
   if (!route) {
     return (
-      <StackScreen title={t('routes.details')}>
-        <EmptyState icon="map-marker-path" title={t('errors.NOT_FOUND.route')} />
-      </StackScreen>
+      <MissingRecord
+        title={t('routes.details')}
+        icon="map-marker-path"
+        reason={t('errors.NOT_FOUND.route')}
+      />
     );
   }
 

@@ -1,5 +1,4 @@
-import { sortByName } from '@pheri/domain/common/lists.js';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconAction } from '../../components/IconAction.js';
@@ -8,17 +7,18 @@ import { PendingBadge } from '../../components/PendingBadge.js';
 import { RecordList } from '../../components/RecordList.js';
 import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
-import { useRecord, useRecords, useRecordsBy } from '../../hooks/storeHooks.js';
+import { useRecord, useSortedRecords } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 import { describeVisitDays } from '../../locales/weekdays.js';
+import { useRouteCustomers } from './useRouteCustomers.js';
 
 const getSearchText = (route) => `${route.name} ${route.area}`;
 
 function RouteRow({ route, onPress }) {
   const { t } = useTranslation();
   const employee = useRecord('user', route.defaultEmployeeId);
-  const customers = useRecordsBy('customer', 'routeId', route.id);
+  const customers = useRouteCustomers(route);
 
   return (
     <ListRow
@@ -35,9 +35,8 @@ function RouteRow({ route, onPress }) {
 export default function RoutesScreen({ navigation }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const routes = useRecords('route');
-  const sortedRoutes = useMemo(() => sortByName(routes), [routes]);
-  const matches = useSearch(sortedRoutes, getSearchText, query);
+  const routes = useSortedRecords('route');
+  const matches = useSearch(routes, getSearchText, query);
   const openForm = () => navigation.navigate('RouteForm');
   const openRoute = (routeId) => navigation.navigate('RouteDetail', { routeId });
 

@@ -11,8 +11,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecord, useRecordsBy } from '../../hooks/storeHooks.js';
 import { useSearch } from '../../hooks/useSearch.js';
-
-const getSearchText = ({ name, phone }) => `${name} ${phone ?? ''}`;
+import { getCustomerSearchText } from '../../services/getCustomerSearchText.js';
 
 /** Returns the customers on `route` in visit order, then the others by name. */
 function sortRouteFirst(customers, route) {
@@ -29,7 +28,7 @@ export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
   const customers = useRecordsBy('customer', 'active', true);
   const sortedCustomers = useMemo(() => sortRouteFirst(customers, route), [customers, route]);
   const [query, setQuery] = useState('');
-  const matches = useSearch(sortedCustomers, getSearchText, query);
+  const matches = useSearch(sortedCustomers, getCustomerSearchText, query);
   const addCustomer = () => navigation.navigate('CustomerForm', { routeId });
 
   return (

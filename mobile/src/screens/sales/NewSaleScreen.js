@@ -3,7 +3,7 @@ import { buildRebillFields, buildResendFields } from '@pheri/domain/saleDrafts/b
 import { createSaleSchema } from '@pheri/domain/sales/saleSchemas.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { RemoteStatus } from '../../components/RemoteStatus.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRecordOrFetch } from '../../hooks/remoteHooks.js';
@@ -21,9 +21,7 @@ function SaleEntry({ title, params, original, buildCopyFields }) {
   const user = useCurrentUser();
   const namedDayBook = useRecord('dayBook', params.dayBookId ?? original?.dayBookId);
   const ownDayBook = useEntryDayBook();
-  const dayBook = [namedDayBook, ownDayBook].find(
-    (candidate) => candidate && canAddEntries(user, candidate),
-  );
+  const dayBook = [namedDayBook, ownDayBook].find((candidate) => canAddEntries(user, candidate));
   const customer = useRecord('customer', params.customerId ?? original?.customerId);
 
   if (!dayBook) {
@@ -87,9 +85,7 @@ function ResendEntry({ params }) {
   const title = t('sales.edit');
   if (!payload) {
     return (
-      <StackScreen title={title}>
-        <EmptyState icon="pencil-off-outline" title={t('sales.notEditable')} />
-      </StackScreen>
+      <MissingRecord title={title} icon="pencil-off-outline" reason={t('sales.notEditable')} />
     );
   }
   return (

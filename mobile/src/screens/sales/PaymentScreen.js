@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState.js';
-import { StackScreen } from '../../components/StackScreen.js';
+import { MissingRecord } from '../../components/MissingRecord.js';
 import { useRecord } from '../../hooks/storeHooks.js';
 import { DraftKeyContext, useDraftStoreState } from './draftHooks.js';
 import { PaymentForm } from './PaymentForm.js';
@@ -14,9 +13,11 @@ export default function PaymentScreen({ route }) {
   if (!draft) return null;
   if (!customer) {
     return (
-      <StackScreen title={t('sales.payment.title')}>
-        <EmptyState icon="store-off-outline" title={t('sales.customer.unavailable')} />
-      </StackScreen>
+      <MissingRecord
+        title={t('sales.payment.title')}
+        icon="store-off-outline"
+        reason={t('sales.customer.unavailable')}
+      />
     );
   }
   return (

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
-import { AppText } from '../../components/AppText.js';
 import { FieldGroupCard } from '../../components/form/FieldGroupCard.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Notice } from '../../components/Notice.js';
 import { RecordList } from '../../components/RecordList.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { SyncNotices } from '../../components/SyncNotices.js';
@@ -78,11 +78,7 @@ export default function SyncStateScreen() {
     <>
       <SyncNotices />
       <SyncFigures entryCount={items.length} />
-      {items.length > 0 && (
-        <AppText variant="label" tone="muted" role="heading">
-          {t('settings.sync.waiting')}
-        </AppText>
-      )}
+      {items.length > 0 && <SectionHeading title={t('settings.sync.waiting')} />}
     </>
   );
 

@@ -1,11 +1,11 @@
 import { addMonths, getMonth } from '@pheri/domain/common/indiaDate.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
 import { PickerField } from '../../components/form/PickerField.js';
 import { Notice } from '../../components/Notice.js';
 import { RemoteStatus } from '../../components/RemoteStatus.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useRemoteData } from '../../hooks/remoteHooks.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -25,9 +25,7 @@ function Gstr1Issues({ month }) {
   if (issues.length === 0) return <Notice tone="success" message={t('transfer.gstr1.complete')} />;
   return (
     <>
-      <AppText variant="label" tone="muted" role="heading">
-        {t('transfer.gstr1.incomplete')}
-      </AppText>
+      <SectionHeading title={t('transfer.gstr1.incomplete')} />
       {issues.map((issue) => (
         <Gstr1IssueCard key={issue.code} issue={issue} />
       ))}

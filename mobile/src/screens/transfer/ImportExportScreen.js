@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { useBusiness } from '../../hooks/storeHooks.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useListExport } from './useListExport.js';
-
-function SectionHeading({ title }) {
-  return (
-    <AppText variant="label" tone="muted" role="heading">
-      {title}
-    </AppText>
-  );
-}
 
 function ImportRow({ kind, icon }) {
   const { t } = useTranslation();

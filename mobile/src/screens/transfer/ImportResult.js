@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
-import { AppText } from '../../components/AppText.js';
 import { Notice } from '../../components/Notice.js';
 import { RecordList } from '../../components/RecordList.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
 import { useServices } from '../../context/RuntimeContext.js';
 import { buildListWorkbook } from '../../services/documents/buildListWorkbook.js';
 import { mapWithProgress } from '../../services/documents/mapWithProgress.js';
@@ -40,11 +40,7 @@ export function ImportResult({ kind, result }) {
       <Notice tone="success" message={t('transfer.result.finished')} />
       <ImportSummary kind={kind} report={result} />
       <UnreadPartsNotice layout={layout} />
-      {rowErrors.length > 0 && (
-        <AppText variant="label" tone="muted" role="heading">
-          {errorsTitle}
-        </AppText>
-      )}
+      {rowErrors.length > 0 && <SectionHeading title={errorsTitle} />}
     </>
   );
 

@@ -2,6 +2,7 @@ import { describeBalance } from '../../locales/describeBalance.js';
 import { describeError } from '../../locales/describeError.js';
 import { describeQuantity } from '../../locales/describeQuantity.js';
 import { joinDetails } from '../../locales/joinDetails.js';
+import { describeTax } from '../../locales/pricingTexts.js';
 
 /** Returns the sentence for a failed import; a refused file gets one that says what to do. */
 export function describeImportError(t, error) {
@@ -12,7 +13,7 @@ export function describeImportError(t, error) {
 }
 
 function describeProduct(t, row) {
-  const { pricePaise, taxRateBp, unitsPerCase, casePricePaise, mrpPaise, hsnCode } = row;
+  const { pricePaise, unitsPerCase, casePricePaise, mrpPaise, hsnCode } = row;
   const stock = describeQuantity(t, row, row.stockQty ?? 0);
   return {
     value:
@@ -21,7 +22,7 @@ function describeProduct(t, row) {
         : t('transfer.row.price', { pricePaise, unit: row.unit }),
     valueTone: pricePaise ? 'text' : 'warning',
     details: joinDetails(
-      t(row.priceIncludesTax ? 'transfer.row.taxIncluded' : 'transfer.row.taxExtra', { taxRateBp }),
+      describeTax(t, row),
       unitsPerCase && t('transfer.row.caseSize', { unitsPerCase }),
       casePricePaise && t('transfer.row.casePrice', { casePricePaise }),
       mrpPaise && t('products.mrpValue', { mrpPaise }),

@@ -1,4 +1,4 @@
-import { sortBy } from '@pheri/domain/common/lists.js';
+import { sortBy, sumBy } from '@pheri/domain/common/lists.js';
 
 function getDecisionName({ status, reason }) {
   if (status === 'discarded') return 'discard';
@@ -51,4 +51,15 @@ export function listReviewEntries(openItems, outbox, userId) {
     ...entry,
     queuedAction: getQueuedAction(entry),
   }));
+}
+
+/**
+ * Returns the value of the `entries` that the books lack. An update concerns a booked record, and an
+ * edited entry has been replaced.
+ */
+export function sumUnbookedPaise(entries) {
+  const unbookedEntries = entries.filter(
+    ({ op, queuedAction }) => op === 'create' && queuedAction !== 'edit',
+  );
+  return sumBy(unbookedEntries, (entry) => entry.amountPaise);
 }

@@ -1,5 +1,5 @@
 import { createSyncFixture } from '../testing/createSyncFixture.js';
-import { listReviewEntries } from './listReviewEntries.js';
+import { listReviewEntries, sumUnbookedPaise } from './listReviewEntries.js';
 
 function listEntries({ store, getUser }) {
   const { tables, outbox } = store.getState();
@@ -44,4 +44,20 @@ test.each([
   await client.store.saveItem(buildIntent(items, item));
 
   expect(listEntries(client)).toMatchObject([{ queuedAction }]);
+});
+
+test('the unbooked total counts an edited entry once', async () => {
+  const { client, items, item } = await createFixtureWithRefusedSale();
+  await client.syncEngine.runSync();
+  const editedSale = items.buildSale({ id: item.payload.id, qty: 12 });
+
+  await client.store.saveItem(editedSale, { isForApproval: true });
+
+  expect(sumUnbookedPaise(listEntries(client))).toBe(60_000);
+});
+
+test('the unbooked total leaves out a request to cancel a booked sale', () => {
+  const request = { entity: 'sale', op: 'update', amountPaise: 5000, queuedAction: null };
+
+  expect(sumUnbookedPaise([request])).toBe(0);
 });

@@ -41,3 +41,9 @@ export function describeStop(t, stop, { customerSales, date }) {
   );
   return currentDetails || describeHistory(t, customerSales, date);
 }
+
+/** Returns '12 of 32 visited', or nothing where the phone lacks the entries or the customers. */
+export function describeProgress(t, { isComplete, stops, visitedCount }) {
+  if (!isComplete || stops.length === 0) return undefined;
+  return t('dayBooks.progress', { visitedCount, stopCount: stops.length });
+}

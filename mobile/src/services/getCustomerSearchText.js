@@ -1,0 +1,3 @@
+export function getCustomerSearchText({ name, phone }) {
+  return `${name} ${phone ?? ''}`;
+}
