@@ -49,13 +49,7 @@ export function IdentitySection({ isNew }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <BoundField
-          fills
-          name="unit"
-          label={t('products.unit')}
-          autoCapitalize="none"
-          selectTextOnFocus
-        />
+        <BoundField fills name="unit" label={t('products.unit')} autoCapitalize="none" />
       </Row>
       <BoundField name="categoryId" as={CategoryField} label={t('products.category')} />
     </FieldGroupCard>
