@@ -108,6 +108,18 @@ test('Edit and resend books the edited sale under the same id', async () => {
   expect(await staff.getRecord('sale', sale.payload.id)).toMatchObject({ totalPaise: 10_000 });
 });
 
+test('a cash entry cannot be edited out of its closed day book', async () => {
+  const { manager, staff, items } = await createBusiness();
+  await staff.pushItem(items.buildCollection({ mode: 'cash', amountPaise: 50_000 }));
+  await staff.applyItem(items.buildClosing());
+  await launchOnNeedsReview(manager);
+
+  await pressControl('Collection from Ganesh Kirana');
+
+  expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit and resend')).not.toBeOnTheScreen();
+});
+
 test('a retry that is rejected again is announced', async () => {
   const { staff } = await createBusinessWithRejectedSale();
   await launchOnNeedsReview(staff);

@@ -19,7 +19,7 @@ function fillField({ page, t }, labelKey, text) {
 async function startReceipt(tour) {
   await tour.navigate('StockReceipt');
   await fillField(tour, 'products.search', 'detergent');
-  await tour.pressControl(tour.t('stock.receipt.addNamed', { name: PRODUCT_NAME }));
+  await tour.pressControl(tour.t('sales.item.add', { name: PRODUCT_NAME }));
 }
 
 /** Without a global BarcodeDetector, expo-camera's web build downloads a decoder. */

@@ -16,7 +16,7 @@ async function enterSale(tour, customerName) {
   const addButton = page.getByLabel(t('sales.item.add', { name }), { exact: true });
   const quantityInput = page.getByLabel(t('sales.item.quantityOf', { name }), { exact: true });
   await openNewSale(tour, customerName);
-  await page.getByLabel(t('sales.searchProducts')).filter({ visible: true }).fill(name);
+  await page.getByLabel(t('products.search')).filter({ visible: true }).fill(name);
   await addButton.or(quantityInput).click();
   await quantityInput.fill('22');
   await pressControl(t('common.clear'));

@@ -86,7 +86,7 @@ export function CollectionFields({ customer }) {
         <BoundField
           name="amountPaise"
           as={ChoiceChips}
-          options={[{ value: duePaise, label: t('collections.full', { duePaise }) }]}
+          options={[{ value: duePaise, label: t('sales.payment.full', { amountPaise: duePaise }) }]}
         />
       )}
       <BoundField

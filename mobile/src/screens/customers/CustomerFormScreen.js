@@ -40,7 +40,7 @@ function ManagerFields() {
         <BoundField
           name="priceListId"
           as={RecordSelectField}
-          label={t('customers.priceList')}
+          label={t('pricing.lists.priceList')}
           placeholder={t('customers.standardPrices')}
           records={priceLists}
           isClearable

@@ -23,7 +23,7 @@ function HeaderActions({ customer }) {
   const params = { customerId: customer.id };
   const returnAction = {
     icon: 'keyboard-return',
-    label: t('customers.returnGoods'),
+    label: t('returns.title'),
     onPress: () => navigation.navigate('NewReturn', params),
   };
 
@@ -72,7 +72,7 @@ function EntryActions({ customer, dayBookId }) {
           fills
           mode="filled"
           icon="plus"
-          label={t('customers.newSale')}
+          label={t('sales.new')}
           onPress={() => navigation.navigate('NewSale', params)}
         />
       )}

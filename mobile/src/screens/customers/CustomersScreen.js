@@ -58,7 +58,7 @@ function NoCustomers({ canAdd, onAdd, onImport }) {
         <AppButton
           mode="text"
           icon="file-import-outline"
-          label={t('customers.import')}
+          label={t('products.import')}
           onPress={onImport}
         />
       )}
@@ -98,7 +98,7 @@ export default function CustomersScreen({ navigation, route: { params } }) {
       />
       {routes.length > 1 && (
         <ChoiceChips
-          options={[{ value: null, label: t('customers.allRoutes') }, ...routeOptions]}
+          options={[{ value: null, label: t('reports.filters.allRoutes') }, ...routeOptions]}
           value={routeId}
           onChange={setRouteId}
         />

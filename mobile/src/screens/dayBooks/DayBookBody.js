@@ -23,7 +23,7 @@ function DayBookSections({ details }) {
   const [stopFilter, setStopFilter] = useState('all');
 
   const options = [
-    { value: 'customers', label: t('dayBooks.menu.customers') },
+    { value: 'customers', label: t('customers.title') },
     {
       value: 'entries',
       label: isComplete

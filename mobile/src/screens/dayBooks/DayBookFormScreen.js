@@ -83,7 +83,7 @@ export default function DayBookFormScreen({ navigation, route: { params } }) {
         <BoundField
           name="routeId"
           as={RecordSelectField}
-          label={t('dayBooks.form.route')}
+          label={t('customers.route')}
           records={routes}
           getSubtitle={(route) => route.area}
           onChange={chooseRoute}

@@ -55,11 +55,11 @@ export function DayBookMenu({ dayBook, isEmpty, isOnTab }) {
     onPress: () => navigation.navigate(screenName, params),
   });
   const actions = [
-    buildLink('store-outline', t('dayBooks.menu.customers'), 'Customers'),
+    buildLink('store-outline', t('customers.title'), 'Customers'),
     (hasRoutes || canManage(user)) &&
-      buildLink('store-plus-outline', t('dayBooks.menu.addCustomer'), 'CustomerForm', { routeId }),
+      buildLink('store-plus-outline', t('customers.add'), 'CustomerForm', { routeId }),
     buildLink('text-box-search-outline', t('dayBooks.menu.findInvoice'), 'Invoices'),
-    buildLink('truck-delivery-outline', t('dayBooks.menu.deliveries'), 'Deliveries', {
+    buildLink('truck-delivery-outline', t('deliveries.title'), 'Deliveries', {
       routeId: isDeliveryRound ? undefined : routeId,
     }),
     isOnTab && !canManage(user) && buildLink('history', t('dayBooks.menu.earlier'), 'DayBooks'),

@@ -53,7 +53,7 @@ function NoDayBook() {
           icon="book-open-variant"
           title={t('dayBooks.noneAssigned')}
           message={t('dayBooks.noneAssignedHint')}
-          actionLabel={t('dayBooks.menu.customers')}
+          actionLabel={t('customers.title')}
           onAction={() => navigation.navigate('Customers')}
         />
       </SyncingScrollBody>
@@ -84,7 +84,7 @@ function TeamDayBooks() {
       <AppButton
         fills
         icon="store-outline"
-        label={t('dayBooks.menu.customers')}
+        label={t('customers.title')}
         onPress={() => navigation.navigate('Customers')}
       />
       <AppButton

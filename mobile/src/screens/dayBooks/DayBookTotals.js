@@ -63,7 +63,7 @@ export function DayBookTotals({ details }) {
           edge="success"
           label={t('dayBooks.totals.collections')}
           value={formatShortMoney(summary.receivedPaise)}
-          caption={t('dayBooks.totals.receipts', { count: summary.receiptCount })}
+          caption={t('reports.receipts', { count: summary.receiptCount })}
         />
       </MetricTiles>
       {reductionLines.length > 0 && (

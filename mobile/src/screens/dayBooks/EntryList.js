@@ -57,7 +57,7 @@ function ReviewEntryRow({ entry }) {
       title={entry.customerName ?? t('dayBooks.entry')}
       subtitle={describeError(t, entry)}
       value={entry.amountPaise > 0 && formatShortMoney(entry.amountPaise)}
-      trailing={<StatusBadge tone="warning" label={t('dayBooks.inReview')} />}
+      trailing={<StatusBadge tone="warning" label={t('review.title')} />}
       onPress={() => navigation.navigate('NeedsReview', { reviewItemId: entry.id })}
     />
   );

@@ -23,13 +23,13 @@ export function ExpandedStopCard({ dayBook, stop, onOpenLedger, onNoOrder }) {
           <Column style={styles.action}>
             <AppButton
               mode="filled"
-              label={t('dayBooks.stop.newSale')}
+              label={t('sales.new')}
               onPress={() => navigation.navigate('NewSale', params)}
             />
           </Column>
           <Column style={styles.action}>
             <AppButton
-              label={t('dayBooks.stop.collect')}
+              label={t('customers.collect')}
               disabled={stop.customer.balancePaise <= 0}
               onPress={() => navigation.navigate('NewCollection', params)}
             />
@@ -43,7 +43,7 @@ export function ExpandedStopCard({ dayBook, stop, onOpenLedger, onNoOrder }) {
         {oldestOrder && (
           <AppButton
             icon="truck-delivery-outline"
-            label={t('dayBooks.stop.deliver')}
+            label={t('deliveries.deliver')}
             onPress={() => navigation.navigate('DeliverOrder', { saleId: oldestOrder.id })}
           />
         )}

@@ -46,8 +46,8 @@ function NoStopsState({ routeId, isFiltered }) {
   return (
     <EmptyState
       icon="store-outline"
-      title={t('dayBooks.noShops')}
-      actionLabel={t('dayBooks.menu.addCustomer')}
+      title={t('routes.noCustomers')}
+      actionLabel={t('customers.add')}
       onAction={() => navigation.navigate('CustomerForm', { routeId })}
     />
   );
@@ -102,7 +102,7 @@ export function StopList({ dayBook, stops, nextStop, filter, onChangeFilter, hea
       {header}
       {stops.length > 0 && (
         <>
-          <SearchField placeholder={t('dayBooks.search')} value={query} onChange={setQuery} />
+          <SearchField placeholder={t('customers.search')} value={query} onChange={setQuery} />
           <ChoiceChips options={filterOptions} value={filter} onChange={onChangeFilter} />
         </>
       )}

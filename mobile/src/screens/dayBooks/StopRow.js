@@ -28,7 +28,7 @@ function StopBalance({ customer }) {
   if (balancePaise === 0) {
     return (
       <AppText variant="caption" tone="muted">
-        {t('dayBooks.stop.nothingDue')}
+        {t('customers.nothingDue')}
       </AppText>
     );
   }
@@ -40,10 +40,10 @@ function StopBalance({ customer }) {
         {formatShortMoney(Math.abs(balancePaise))}
       </AppText>
       {isOverLimit ? (
-        <StatusBadge tone="error" label={t('dayBooks.stop.overLimit')} />
+        <StatusBadge tone="error" label={t('customers.filters.overLimit')} />
       ) : (
         <AppText variant="caption" tone={balancePaise > 0 ? 'muted' : 'success'}>
-          {balancePaise > 0 ? t('dayBooks.stop.due') : t('dayBooks.stop.advance')}
+          {balancePaise > 0 ? t('customers.due') : t('dayBooks.stop.advance')}
         </AppText>
       )}
     </Column>

@@ -25,7 +25,7 @@ function describeHistory(t, customerSales, date) {
   );
   const oldestUnpaid = sales.find((sale) => sale.balancePaise > 0);
   const dayCount = oldestUnpaid ? countDaysBetween(oldestUnpaid.date, date) : 0;
-  if (dayCount > OVERDUE_DAY_COUNT) return t('dayBooks.stop.oldestBill', { dayCount });
+  if (dayCount > OVERDUE_DAY_COUNT) return t('customers.oldestBill', { count: dayCount });
 
   const latest = sales.at(-1);
   return (

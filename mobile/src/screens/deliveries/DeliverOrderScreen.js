@@ -27,7 +27,7 @@ export default function DeliverOrderScreen({ navigation, route: { params } }) {
     return (
       <EmptyState
         icon="alert-circle-outline"
-        title={t('deliveries.inReview')}
+        title={t('review.title')}
         message={t('deliveries.inReviewHint')}
         actionLabel={t('deliveries.openReview')}
         onAction={() => navigation.navigate('NeedsReview', { reviewItemId: reviewEntry.id })}

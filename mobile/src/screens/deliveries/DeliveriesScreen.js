@@ -23,7 +23,7 @@ const getSearchText = (order) => `${order.customerName} ${order.invoiceNo}`;
 function OrderBadge({ order }) {
   const { t } = useTranslation();
   const reviewEntry = useDeliveryReviewEntry(order.id);
-  if (reviewEntry) return <StatusBadge tone="warning" label={t('deliveries.inReview')} />;
+  if (reviewEntry) return <StatusBadge tone="warning" label={t('review.title')} />;
   return (
     <PendingBadge recordId={order.id}>
       {order.balancePaise === 0 && (

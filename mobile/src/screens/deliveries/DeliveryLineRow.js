@@ -15,7 +15,7 @@ export function DeliveryLineRow({ line, refusal, onChange }) {
   const pieceQty = getPieceQty(line);
   const shortage =
     product.stockQty < pieceQty &&
-    t('deliveries.inStock', { quantity: describeQuantity(t, product, product.stockQty) });
+    t('stock.inStockValue', { quantity: describeQuantity(t, product, product.stockQty) });
 
   if (refusal) {
     const ordered = t('deliveries.ordered', { quantity: describeLineQty(t, line) });

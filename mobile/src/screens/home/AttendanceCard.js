@@ -38,7 +38,7 @@ function UnverifiedCheckSheet({ check, onRetry, onSave, onClose }) {
         <AppText tone="muted">{t('home.attendance.unverifiedHint')}</AppText>
       </ScrollBody>
       <ActionBar>
-        <AppButton fills label={t('home.attendance.saveUnverified')} onPress={onSave} />
+        <AppButton fills label={t('approval.override')} onPress={onSave} />
         <AppButton fills mode="filled" label={t('common.tryAgain')} onPress={onRetry} />
       </ActionBar>
     </BottomSheet>

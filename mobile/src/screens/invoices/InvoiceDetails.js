@@ -45,13 +45,9 @@ export function InvoiceDetails({ sale, creditNotes }) {
       <MediaImage
         kind="signature"
         mediaKey={sale.signatureKey}
-        label={sale.orderSignatureKey ? t('invoices.deliverySignature') : t('invoices.signature')}
+        label={sale.orderSignatureKey ? t('invoices.deliverySignature') : t('media.signature')}
       />
-      <MediaImage
-        kind="receipt"
-        mediaKey={sale.receiptPhotoKey}
-        label={t('invoices.receiptPhoto')}
-      />
+      <MediaImage kind="receipt" mediaKey={sale.receiptPhotoKey} label={t('media.photo')} />
       <DetailsPanel details={details} overrides={sale.overrides} />
     </>
   );

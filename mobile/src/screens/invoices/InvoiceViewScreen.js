@@ -58,12 +58,12 @@ function InvoiceView({ navigation, sale, isNew }) {
   };
   const collectStep = actions.canCollect && {
     icon: 'cash-plus',
-    label: t('invoices.collect'),
+    label: t('customers.collect'),
     onPress: () => navigation.navigate('NewCollection', { customerId }),
   };
   const returnStep = actions.canReturn && {
     icon: 'keyboard-return',
-    label: t('invoices.returnGoods'),
+    label: t('returns.title'),
     onPress: () => navigation.navigate('NewReturn', { saleId }),
   };
   const nextStep = !isNew && (deliverStep || collectStep);

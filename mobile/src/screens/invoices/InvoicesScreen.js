@@ -27,7 +27,7 @@ function DateChips({ range, onChange }) {
   const options = [
     { value: 'all', label: t('common.all') },
     ...PRESET_NAMES.map((value) => ({ value, label: t(`reports.presets.${value}`) })),
-    { value: 'custom', label: t('invoices.chooseDates') },
+    { value: 'custom', label: t('reports.range.choose') },
   ];
 
   function handleConfirm(customRange) {

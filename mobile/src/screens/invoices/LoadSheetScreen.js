@@ -41,7 +41,7 @@ function LoadSheetRow({ row }) {
     <ListRow
       title={row.name}
       subtitle={joinDetails(
-        t('invoices.loadSheet.inStock', { quantity: describeQuantity(t, row, row.stockQty) }),
+        t('stock.inStockValue', { quantity: describeQuantity(t, row, row.stockQty) }),
         freeQty > 0 && t('invoices.loadSheet.includesFree', { freeQty }),
       )}
       value={describeQuantity(t, row, row.qty)}
@@ -114,11 +114,7 @@ export default function LoadSheetScreen({ route: { params } }) {
           hasOrders && (
             <>
               <LoadSheetTotals loadSheet={loadSheet} orderCount={orders.length} />
-              <SearchField
-                placeholder={t('invoices.loadSheet.search')}
-                value={query}
-                onChange={setQuery}
-              />
+              <SearchField placeholder={t('products.search')} value={query} onChange={setQuery} />
             </>
           )
         }

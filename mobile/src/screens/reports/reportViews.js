@@ -123,7 +123,7 @@ const productSalesView = {
   amountField: 'totalPaise',
   getKey: (row) => row.productId,
   listHighlights: (t, { rows, totals }) => [
-    t('reports.products', { count: rows.length }),
+    t('products.count', { count: rows.length }),
     ...describeAmounts(t, totals, ['returnPaise']),
   ],
   describeTotals: (t, totals) =>

@@ -69,11 +69,7 @@ function ReturnableLines({ sale, resentPayload }) {
         renderRow={renderRow}
         header={
           sale.lines.length >= MIN_SEARCHABLE_LINE_COUNT && (
-            <SearchField
-              placeholder={t('returns.searchProducts')}
-              value={query}
-              onChange={setQuery}
-            />
+            <SearchField placeholder={t('products.search')} value={query} onChange={setQuery} />
           )
         }
         empty={<EmptyState icon="magnify" title={t('common.noMatches')} />}

@@ -89,7 +89,7 @@ export function UninvoicedReturnForm({ customerId, resentPayload }) {
         renderRow={renderRow}
         header={
           entries.length > 0 && (
-            <AppButton icon="plus" label={t('returns.addProduct')} onPress={chooseProduct} />
+            <AppButton icon="plus" label={t('products.add')} onPress={chooseProduct} />
           )
         }
         empty={
@@ -97,14 +97,14 @@ export function UninvoicedReturnForm({ customerId, resentPayload }) {
             icon="keyboard-return"
             title={t('returns.noProducts')}
             message={t('returns.noProductsHint')}
-            actionLabel={t('returns.addProduct')}
+            actionLabel={t('products.add')}
             onAction={chooseProduct}
           />
         }
       />
       {isChoosingProduct && (
         <RecordSelectSheet
-          title={t('returns.addProduct')}
+          title={t('products.add')}
           records={products.listRecords()}
           getSubtitle={(product) =>
             joinDetails(product.sku, !product.active && t('common.inactive'))

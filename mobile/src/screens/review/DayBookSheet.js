@@ -50,7 +50,7 @@ export function DayBookSheet({ authorId, onSelect, onClose }) {
         records={candidates}
         renderRow={renderRow}
         empty={<EmptyState icon="book-open-variant" title={t('review.noOpenDayBook')} />}
-        footer={<AppButton icon="plus" label={t('review.newDayBook')} onPress={openDayBookForm} />}
+        footer={<AppButton icon="plus" label={t('dayBooks.form.new')} onPress={openDayBookForm} />}
       />
     </BottomSheet>
   );

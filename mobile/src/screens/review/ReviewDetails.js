@@ -23,7 +23,7 @@ function BalanceAndLimitRow({ customer }) {
       title={name}
       subtitle={joinDetails(
         t('review.balance', { balancePaise }),
-        creditLimitPaise > 0 && t('review.limit', { creditLimitPaise }),
+        creditLimitPaise > 0 && t('customers.limit', { creditLimitPaise }),
       )}
       onPress={() => navigation.navigate('CustomerLedger', { customerId })}
     />
@@ -45,7 +45,11 @@ export function ReviewDetails({ entry }) {
         {sale && <EntryRow entity="sale" record={sale} />}
       </RowGroup>
       <ReviewLines title={t('review.items')} lines={details.lines} sale={sale} />
-      <ReviewLines title={t('review.refusedItems')} lines={details.refusedLines} sale={sale} />
+      <ReviewLines
+        title={t('returns.refusedAtDelivery')}
+        lines={details.refusedLines}
+        sale={sale}
+      />
       <ReviewFields entry={entry} />
       <MediaImage kind="signature" mediaKey={details.signatureKey} label={t('review.signature')} />
       <MediaImage

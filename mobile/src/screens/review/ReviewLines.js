@@ -32,10 +32,10 @@ function LineRow({ line, invoiceLine }) {
       title={product?.name ?? t('review.unknownProduct')}
       subtitle={joinDetails(
         describeQtyAndPrice(t, line, product?.unit),
-        discountBp > 0 && t('review.lineDiscount', { discountBp }),
+        discountBp > 0 && t('sales.item.off', { discountBp }),
         taxRateBp > 0 && !line.priceIncludesTax && t('review.lineTax', { taxRateBp }),
         freeQty > 0 && t('review.lineFree', { freeQty }),
-        line.isSaleable === false && t('review.lineDamaged'),
+        line.isSaleable === false && t('returns.conditions.damaged'),
       )}
       value={formatLineAmount(line)}
     />

@@ -42,7 +42,7 @@ export function BillTermsSheet({ onClose }) {
           name="discountPaise"
           as={AmountField}
           emptyValue={0}
-          label={t('sales.terms.cashDiscount')}
+          label={t('invoices.cashDiscount')}
           hint={t('sales.terms.cashDiscountHint')}
         />
       </Row>

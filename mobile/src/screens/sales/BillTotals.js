@@ -30,8 +30,8 @@ export function BillTotals({ bill, prepaidPaise, note }) {
         </AppText>
       )}
       <OptionalLine label={t('sales.payment.tax')} amountPaise={bill.taxPaise} />
-      <OptionalLine label={t('sales.terms.cashDiscount')} amountPaise={-bill.discountPaise} />
-      <OptionalLine label={t('sales.payment.roundOff')} amountPaise={bill.roundOffPaise} />
+      <OptionalLine label={t('invoices.cashDiscount')} amountPaise={-bill.discountPaise} />
+      <OptionalLine label={t('invoices.roundOff')} amountPaise={bill.roundOffPaise} />
       <SummaryLine isTotal label={t('common.total')} value={formatMoney(bill.totalPaise)} />
       <OptionalLine label={t('sales.payment.prepaid')} amountPaise={prepaidPaise} />
       {Boolean(note) && (

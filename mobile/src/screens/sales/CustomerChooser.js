@@ -35,7 +35,7 @@ export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
     <StackScreen
       title={title}
       subtitle={t('sales.customer.choose')}
-      actions={<IconAction icon="plus" label={t('sales.customer.add')} onPress={addCustomer} />}
+      actions={<IconAction icon="plus" label={t('customers.add')} onPress={addCustomer} />}
     >
       <RecordList
         records={matches}
@@ -43,13 +43,13 @@ export function CustomerChooser({ title, dayBook: { routeId }, onSelect }) {
           <CustomerRow customer={customer} onPress={() => onSelect(customer.id)} />
         )}
         header={
-          <SearchField placeholder={t('sales.customer.search')} value={query} onChange={setQuery} />
+          <SearchField placeholder={t('customers.search')} value={query} onChange={setQuery} />
         }
         empty={
           <EmptyState
             icon="storefront-outline"
             title={query ? t('common.noMatches') : t('sales.customer.none')}
-            actionLabel={t('sales.customer.add')}
+            actionLabel={t('customers.add')}
             onAction={addCustomer}
           />
         }

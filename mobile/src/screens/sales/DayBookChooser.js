@@ -32,7 +32,7 @@ function OpenDayBookList({ onSelect }) {
       footer={
         <AppButton
           icon="plus"
-          label={t('sales.dayBook.create')}
+          label={t('dayBooks.form.new')}
           onPress={() => navigation.navigate('DayBookForm')}
         />
       }
@@ -56,7 +56,7 @@ export function DayBookChooser({ title, isClosed, onSelect }) {
     <StackScreen title={title}>
       <EmptyState
         icon="book-lock-outline"
-        title={isClosed ? t('sales.dayBook.closed') : t('sales.dayBook.none')}
+        title={isClosed ? t('sales.dayBook.closed') : t('dayBooks.noneAssigned')}
         message={t('sales.dayBook.askManager')}
       />
     </StackScreen>

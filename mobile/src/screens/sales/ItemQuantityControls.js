@@ -37,7 +37,7 @@ function AddButtons({ offer, onChange }) {
           )}
         </Row>
       )}
-      {isOutOfStock && <StatusBadge tone="error" label={t('sales.item.outOfStock')} />}
+      {isOutOfStock && <StatusBadge tone="error" label={t('stock.out')} />}
     </Column>
   );
 }

@@ -26,7 +26,7 @@ function PriceFields({ offer }) {
           fills
           name="casePricePaise"
           as={AmountField}
-          label={t('sales.terms.casePrice')}
+          label={t('products.casePrice')}
           hint={hint}
         />
       )}
@@ -35,7 +35,7 @@ function PriceFields({ offer }) {
           fills
           name="piecePricePaise"
           as={AmountField}
-          label={t('sales.terms.price')}
+          label={t('products.price')}
           hint={hint}
         />
       )}

@@ -23,15 +23,15 @@ export function NoProductsState({ isCatalogEmpty, isShowingAdded, onShowAll }) {
     return (
       <EmptyState
         icon="package-variant"
-        title={t('sales.noProducts')}
+        title={t('products.none')}
         message={t('sales.noProductsHint')}
       />
     );
   return (
     <EmptyState
       icon="package-variant"
-      title={t('sales.noProducts')}
-      actionLabel={t('sales.addFirstProduct')}
+      title={t('products.none')}
+      actionLabel={t('products.empty')}
       onAction={() => navigation.navigate('ProductForm')}
     />
   );

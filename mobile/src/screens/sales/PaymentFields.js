@@ -83,7 +83,7 @@ export function PaymentFields({
           />
           <TextField
             ref={referenceRef}
-            label={t('sales.payment.reference')}
+            label={t('collections.references.upi')}
             value={reference}
             errorMessage={hasSubmitted && getErrorMessage('reference')}
             autoCapitalize="characters"

@@ -56,7 +56,7 @@ export function SaleEditor({ title, customer, onContinue }) {
     <>
       {!query && <SaleTypeField />}
       <SearchField
-        placeholder={t('sales.searchProducts')}
+        placeholder={t('products.search')}
         value={query}
         onChange={setQuery}
         trailing={

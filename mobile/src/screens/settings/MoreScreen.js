@@ -16,7 +16,7 @@ import { useReviewEntries } from '../../hooks/useReviewEntries.js';
 import { useUnreadNotifications } from '../../hooks/useUnreadNotifications.js';
 import { joinDetails } from '../../locales/joinDetails.js';
 
-function ScreenLink({ screenName, params, icon, count = 0, countTone }) {
+function ScreenLink({ title, screenName, params, icon, count = 0, countTone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trailing = count > 0 && (
@@ -29,7 +29,7 @@ function ScreenLink({ screenName, params, icon, count = 0, countTone }) {
   return (
     <ListRow
       icon={icon}
-      title={t(`settings.links.${screenName}`)}
+      title={title}
       trailing={trailing}
       onPress={() => navigation.navigate(screenName, params)}
     />
@@ -37,17 +37,20 @@ function ScreenLink({ screenName, params, icon, count = 0, countTone }) {
 }
 
 function AttentionLinks() {
+  const { t } = useTranslation();
   const reviewCount = useReviewEntries().length;
   const unreadCount = useUnreadNotifications().length;
   return (
     <RowGroup>
       <ScreenLink
+        title={t('review.title')}
         screenName="NeedsReview"
         icon="alert-circle-outline"
         count={reviewCount}
         countTone="warning"
       />
       <ScreenLink
+        title={t('notifications.title')}
         screenName="Notifications"
         icon="bell-outline"
         count={unreadCount}
@@ -58,36 +61,72 @@ function AttentionLinks() {
 }
 
 function TradeLinks() {
+  const { t } = useTranslation();
   const customerCount = useRecords('customer').length;
   const orderCount = useRecordsBy('sale', 'status', 'confirmed').length;
   return (
     <RowGroup>
-      <ScreenLink screenName="Customers" icon="storefront-outline" count={customerCount} />
-      <ScreenLink screenName="Invoices" icon="receipt-text-outline" />
-      <ScreenLink screenName="Deliveries" icon="truck-delivery-outline" count={orderCount} />
+      <ScreenLink
+        title={t('customers.title')}
+        screenName="Customers"
+        icon="storefront-outline"
+        count={customerCount}
+      />
+      <ScreenLink title={t('invoices.title')} screenName="Invoices" icon="receipt-text-outline" />
+      <ScreenLink
+        title={t('deliveries.title')}
+        screenName="Deliveries"
+        icon="truck-delivery-outline"
+        count={orderCount}
+      />
     </RowGroup>
   );
 }
 
 function ManagerLinks() {
+  const { t } = useTranslation();
   const routeCount = useRecords('route').length;
   const employeeCount = useRecordsBy('user', 'active', true).length;
   return (
     <RowGroup>
-      <ScreenLink screenName="Routes" icon="map-marker-path" count={routeCount} />
-      <ScreenLink screenName="Team" icon="account-group-outline" count={employeeCount} />
-      <ScreenLink screenName="Attendance" icon="calendar-check-outline" />
-      <ScreenLink screenName="Incentives" icon="trophy-outline" />
-      <ScreenLink screenName="ImportExport" icon="swap-vertical" />
+      <ScreenLink
+        title={t('routes.title')}
+        screenName="Routes"
+        icon="map-marker-path"
+        count={routeCount}
+      />
+      <ScreenLink
+        title={t('team.title')}
+        screenName="Team"
+        icon="account-group-outline"
+        count={employeeCount}
+      />
+      <ScreenLink
+        title={t('attendance.title')}
+        screenName="Attendance"
+        icon="calendar-check-outline"
+      />
+      <ScreenLink title={t('incentives.title')} screenName="Incentives" icon="trophy-outline" />
+      <ScreenLink
+        title={t('settings.links.ImportExport')}
+        screenName="ImportExport"
+        icon="swap-vertical"
+      />
     </RowGroup>
   );
 }
 
 function StaffLinks({ userId }) {
+  const { t } = useTranslation();
   return (
     <RowGroup>
-      <ScreenLink screenName="Attendance" params={{ userId }} icon="calendar-check-outline" />
-      <ScreenLink screenName="Incentives" icon="trophy-outline" />
+      <ScreenLink
+        title={t('attendance.title')}
+        screenName="Attendance"
+        params={{ userId }}
+        icon="calendar-check-outline"
+      />
+      <ScreenLink title={t('incentives.title')} screenName="Incentives" icon="trophy-outline" />
     </RowGroup>
   );
 }
@@ -116,8 +155,18 @@ export default function MoreScreen({ navigation }) {
         <TradeLinks />
         {canManage(user) ? <ManagerLinks /> : <StaffLinks userId={user.id} />}
         <RowGroup>
-          {isAdmin(user) && <ScreenLink screenName="BusinessSettings" icon="domain" />}
-          <ScreenLink screenName="Settings" icon="cog-outline" />
+          {isAdmin(user) && (
+            <ScreenLink
+              title={t('settings.links.BusinessSettings')}
+              screenName="BusinessSettings"
+              icon="domain"
+            />
+          )}
+          <ScreenLink
+            title={t('settings.links.Settings')}
+            screenName="Settings"
+            icon="cog-outline"
+          />
         </RowGroup>
       </SyncingScrollBody>
     </TabScreen>

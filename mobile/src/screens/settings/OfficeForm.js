@@ -21,7 +21,7 @@ export function OfficeForm() {
       >
         <LocationField latName="officeLat" lngName="officeLng" />
       </FieldGroupCard>
-      <FieldGroupCard icon="map-marker-radius-outline" title={t('settings.links.Attendance')}>
+      <FieldGroupCard icon="map-marker-radius-outline" title={t('attendance.title')}>
         <BoundField
           name="attendanceRadiusM"
           as={IntegerField}

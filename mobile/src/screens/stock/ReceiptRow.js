@@ -24,7 +24,7 @@ export function ReceiptRow({ product, quantity, onAdd, onChange, onRemove }) {
         trailing={
           <AppButton
             label={t('common.add')}
-            accessibilityLabel={t('stock.receipt.addNamed', { name })}
+            accessibilityLabel={t('sales.item.add', { name })}
             onPress={onAdd}
           />
         }
@@ -52,8 +52,8 @@ export function ReceiptRow({ product, quantity, onAdd, onChange, onRemove }) {
       <Row wraps gap={SPACING.small} style={styles.steppers}>
         {unitsPerCase !== null && (
           <QuantityStepper
-            label={t('stock.receipt.casesOf', { name })}
-            unit={t('stock.receipt.caseUnit', { count: quantity.caseQty })}
+            label={t('sales.item.casesOf', { name })}
+            unit={t('sales.item.caseUnit', { count: quantity.caseQty })}
             value={quantity.caseQty}
             max={quantity.caseQty + Math.floor(remainingQty / unitsPerCase)}
             onChange={(caseQty) => onChange({ ...quantity, caseQty })}

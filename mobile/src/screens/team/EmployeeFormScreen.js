@@ -34,7 +34,7 @@ function DetailFields() {
     <FieldGroupCard
       icon="account-outline"
       title={t('team.details')}
-      description={!canChooseRole && t('team.staffOnly')}
+      description={!canChooseRole && t('team.fixedRoleHint')}
     >
       <BoundField name="name" label={t('common.name')} autoCapitalize="words" />
       <BoundField

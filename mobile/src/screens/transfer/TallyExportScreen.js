@@ -50,7 +50,7 @@ export default function TallyExportScreen({ navigation }) {
             onChange={(presetName) => setRange(getPresetRanges(today)[presetName])}
           />
           <PressableField
-            label={t('transfer.tally.dates')}
+            label={t('reports.range.label')}
             icon="calendar-edit"
             text={describeRange(t, range)}
             onPress={() => setIsSheetOpen(true)}

@@ -18,13 +18,13 @@ function describeProduct(t, row) {
   return {
     value:
       pricePaise === null
-        ? t('transfer.row.noPrice')
+        ? t('products.noPrice')
         : t('transfer.row.price', { pricePaise, unit: row.unit }),
     valueTone: pricePaise ? 'text' : 'warning',
     details: joinDetails(
       describeTax(t, row),
       unitsPerCase && t('transfer.row.caseSize', { unitsPerCase }),
-      casePricePaise && t('transfer.row.casePrice', { casePricePaise }),
+      casePricePaise && t('pricing.perCase', { casePricePaise }),
       mrpPaise && t('products.mrpValue', { mrpPaise }),
       t('transfer.row.stock', { stock }),
       hsnCode && t('transfer.row.hsnCode', { hsnCode }),

@@ -112,7 +112,7 @@ function renderSignatures(t, record, signatureUri) {
       <div class="signature muted">
         ${signatureUri ? html`<img src="${signatureUri}" />` : missingImageNote}
       </div>
-      <p class="muted">${t('invoices.signature')}</p>
+      <p class="muted">${t('media.signature')}</p>
     </div>
     <div>
       <p><b>${t('documents.forSupplier', { name: record.supplierName })}</b></p>

@@ -73,7 +73,7 @@ function buildRollLine(t, line) {
       ),
       joinDetails(
         line.hsnCode && `HSN ${line.hsnCode}`,
-        line.mrpPaise > 0 && t('documents.mrp', { mrpPaise: line.mrpPaise }),
+        line.mrpPaise > 0 && t('products.mrpValue', { mrpPaise: line.mrpPaise }),
         describeTaxRate(t, line),
       ),
     ],

@@ -17,7 +17,7 @@ function renderGoods(t, rows) {
     columns: [
       { label: '#', isUnwrapped: true },
       { label: t('documents.description') },
-      { label: t('invoices.loadSheet.cases'), isNumeric: true },
+      { label: t('stock.cases'), isNumeric: true },
       { label: t('invoices.loadSheet.loose'), isNumeric: true },
       { label: t('invoices.loadSheet.inAll'), isNumeric: true },
       { label: t('invoices.loadSheet.shortage'), isNumeric: true },
@@ -47,7 +47,7 @@ function renderGoods(t, rows) {
 function renderOrders(t, orders, { totalPaise, balancePaise }) {
   return renderTable({
     columns: [
-      { label: t('invoices.loadSheet.shop') },
+      { label: t('customers.shop') },
       { label: t('documents.invoiceNo'), isUnwrapped: true },
       { label: t('documents.date'), isUnwrapped: true },
       { label: t('common.total'), isNumeric: true },
@@ -68,7 +68,7 @@ function renderOrders(t, orders, { totalPaise, balancePaise }) {
 export function buildLoadSheetDocument(t, { business, routeName, loadSheet, orders, now }) {
   const title = t('invoices.loadSheet.title');
   const details = [
-    [t('invoices.loadSheet.route'), routeName],
+    [t('customers.route'), routeName],
     [t('documents.date'), t('format.dateAndTime', { value: now })],
     [t('invoices.loadSheet.orders'), orders.length],
   ];
