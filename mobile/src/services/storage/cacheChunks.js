@@ -17,6 +17,26 @@ function splitByLength(records) {
   return groups;
 }
 
+/** Returns the stored form of `chunk`, which holds the fields that all its records share once. */
+export function packChunk({ key, entity, records }) {
+  const sharedFields = {};
+  // JSON leaves out a field that is undefined.
+  const omissions = {};
+  for (const [field, value] of Object.entries(records[0])) {
+    if (!records.every((record) => record[field] === value)) continue;
+    sharedFields[field] = value;
+    omissions[field] = undefined;
+  }
+  const ownFields = records.map((record) => ({ ...record, ...omissions }));
+  return { key, entity, sharedFields, records: ownFields };
+}
+
+/** Reverses `packChunk` for a chunk read from storage. */
+export function unpackChunk({ key, entity, sharedFields, records }) {
+  for (const record of records) Object.assign(record, sharedFields);
+  return { key, entity, records };
+}
+
 /** Tracks which chunk holds each record, and plans the chunks that a set of changes rewrites. */
 export function createChunkIndex(initialChunks) {
   // entity → key → chunk, in the order of writing.

@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@pheri/domain/common/lists.js';
-import { createChunkIndex } from './cacheChunks.js';
+import { createChunkIndex, packChunk, unpackChunk } from './cacheChunks.js';
 
 const MANIFEST_KEY = 'manifest';
 const CHUNK_PREFIX = 'chunk/';
@@ -31,7 +31,7 @@ export function createCacheStorage(userStorage, createId) {
     const chunks = await readChunks(manifest?.chunkKeys ?? []);
     const isWhole = manifest !== undefined && chunks.every(Boolean);
     const cache = isWhole
-      ? { metadata: manifest.metadata, chunks }
+      ? { metadata: manifest.metadata, chunks: chunks.map(unpackChunk) }
       : { metadata: null, chunks: [] };
     chunkIndex = createChunkIndex(cache.chunks);
 
@@ -60,7 +60,7 @@ export function createCacheStorage(userStorage, createId) {
 
     try {
       for (const chunks of splitIntoChunks(rewrite.newChunks, CHUNKS_PER_CALL)) {
-        await userStorage.writeValues(chunks.map((chunk) => [chunk.key, chunk]));
+        await userStorage.writeValues(chunks.map((chunk) => [chunk.key, packChunk(chunk)]));
       }
       await userStorage.writeValue(MANIFEST_KEY, { chunkKeys, metadata });
     } catch (error) {
