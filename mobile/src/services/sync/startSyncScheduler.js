@@ -5,7 +5,7 @@ const IDLE_INTERVAL_MS = 5 * 60 * 1000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const RECONNECT_DELAY_MS = 15_000;
 // Staff pay for their mobile data, and need colleagues' changes less urgently than managers do.
-const STAFF_FEED_INTERVAL_MS = 3 * 60 * 1000;
+const STAFF_FEED_INTERVAL_MS = 4 * 60 * 1000;
 
 /** Returns the wait before the next sync after `attempts` failed ones. */
 export function getSyncDelayMs(attempts) {
@@ -21,6 +21,7 @@ export function startSyncScheduler(services, { api, store, syncEngine, getUser }
   let timer = null;
   let dueAtMs = Infinity;
   let nextFeedSyncAtMs = 0;
+  let hasFeedEvent = false;
   let wasOnline = true;
   let isStopped = false;
 
@@ -41,6 +42,8 @@ export function startSyncScheduler(services, { api, store, syncEngine, getUser }
 
   async function runScheduledSync() {
     dueAtMs = Infinity;
+    if (hasFeedEvent) nextFeedSyncAtMs = Date.now() + STAFF_FEED_INTERVAL_MS;
+    hasFeedEvent = false;
     const isComplete = await syncEngine.runSync();
     scheduleSync(getSyncDelayMs(syncEngine.getState().attempts));
     if (isStopped || !isComplete) return;
@@ -51,9 +54,8 @@ export function startSyncScheduler(services, { api, store, syncEngine, getUser }
   function handleVersion({ version, isUrgent }) {
     if (version === syncEngine.getState().version) return;
     const isThrottled = !isUrgent && !canManage(getUser());
-    const delayMs = isThrottled ? Math.max(0, nextFeedSyncAtMs - Date.now()) : 0;
-    if (delayMs === 0) nextFeedSyncAtMs = Date.now() + STAFF_FEED_INTERVAL_MS;
-    scheduleSync(delayMs);
+    hasFeedEvent = true;
+    scheduleSync(isThrottled ? Math.max(0, nextFeedSyncAtMs - Date.now()) : 0);
   }
 
   const unsubscribeFromStore = store.subscribe((state, previous) => {

@@ -74,6 +74,17 @@ test.each([
   },
 );
 
+test('a deferred sync starts the next throttle interval for staff', async () => {
+  const { announceVersion, runSync } = await startScheduler();
+  await announceVersion(1000);
+  await announceVersion(1001);
+  await jest.advanceTimersByTimeAsync(240_000);
+
+  await announceVersion(1002);
+
+  expect(runSync).toHaveBeenCalledTimes(2);
+});
+
 test('an urgent version event is not throttled for staff', async () => {
   const { announceVersion, runSync } = await startScheduler();
 
