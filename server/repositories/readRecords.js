@@ -16,8 +16,9 @@ async function attachChildren(connection, businessId, child, records) {
     .orderBy([child.parentColumn, 'row_index']);
 
   for (const record of records) record[child.listField] = [];
-  for (const { parentId, ...element } of decodeRows(child, rows)) {
-    recordsById.get(parentId)[child.listField].push(element);
+  for (const element of decodeRows(child, rows)) {
+    recordsById.get(element.parentId)[child.listField].push(element);
+    delete element.parentId;
   }
 }
 

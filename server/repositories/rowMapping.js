@@ -10,7 +10,7 @@ export function fromSqlTime(sqlTime) {
 const ENCODERS = { boolean: Number, time: toSqlTime, json: JSON.stringify };
 const DECODERS = { boolean: Boolean, time: fromSqlTime, json: JSON.parse };
 
-function encodeValue(type, value) {
+function encodeValue(type, value = null) {
   if (!type || (value === null && type !== 'json')) return value;
   return ENCODERS[type](value);
 }
@@ -20,6 +20,40 @@ export function toRow(table, record) {
   const row = {};
   for (const { name, field, type } of table.columns) row[name] = encodeValue(type, record[field]);
   return row;
+}
+
+function buildRowSet(table, keyNames, sources) {
+  const columns = table.columns.filter(({ name }) => !keyNames.includes(name));
+  return {
+    tableName: table.name,
+    columnNames: keyNames.concat(columns.map(({ name }) => name)),
+    valueLists: sources.map(({ keys, fields }) =>
+      keys.concat(columns.map(({ field, type }) => encodeValue(type, fields[field]))),
+    ),
+  };
+}
+
+/**
+ * Returns the row set of `writes`, each `{ record, version }`. A row set is `{ tableName,
+ * columnNames, valueLists }`, with one list of values for each row.
+ */
+export function toRowSet(businessId, table, writes) {
+  const sources = writes.map(({ record, version }) => ({
+    keys: [businessId, version],
+    fields: record,
+  }));
+  return buildRowSet(table, ['business_id', 'version'], sources);
+}
+
+/** Returns the row set of the `child` table for the records in `writes`. */
+export function toChildRowSet(businessId, child, writes) {
+  const sources = writes.flatMap(({ record }) =>
+    record[child.listField].map((fields, index) => ({
+      keys: [businessId, record.id, index],
+      fields,
+    })),
+  );
+  return buildRowSet(child, ['business_id', child.parentColumn, 'row_index'], sources);
 }
 
 /** Returns the select list that reads each column of `table` under its field name. */

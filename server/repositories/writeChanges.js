@@ -1,24 +1,35 @@
 import { splitIntoChunks } from '@pheri/domain/common/lists.js';
 import { PULLED_ENTITIES } from '@pheri/domain/sync/retention.js';
 import { queryTable } from './readRecords.js';
-import { toRow } from './rowMapping.js';
+import { toChildRowSet, toRowSet } from './rowMapping.js';
 import { TABLES } from './tables.js';
 
 // Keeps each statement far below max_allowed_packet.
 const MAX_STATEMENT_ROW_COUNT = 1000;
 
-export async function insertRows(connection, tableName, rows) {
-  for (const chunk of splitIntoChunks(rows, MAX_STATEMENT_ROW_COUNT)) {
-    await connection(tableName).insert(chunk);
+// The driver expands the nested arrays several times faster than knex builds an insert.
+async function insertRowSet(connection, { tableName, columnNames, valueLists }, suffixSql = '') {
+  for (const chunk of splitIntoChunks(valueLists, MAX_STATEMENT_ROW_COUNT)) {
+    await connection.raw(`INSERT INTO ?? (??) VALUES ? ${suffixSql}`, [
+      tableName,
+      columnNames,
+      chunk,
+    ]);
   }
 }
 
 // Only for rows that exist. For a new row, ON DUPLICATE KEY UPDATE could match a second unique key,
 // such as the SKU, and overwrite another record.
-async function updateRows(connection, tableName, rows) {
-  for (const chunk of splitIntoChunks(rows, MAX_STATEMENT_ROW_COUNT)) {
-    await connection(tableName).insert(chunk).onConflict().merge();
-  }
+function updateRowSet(connection, rowSet) {
+  const assignments = rowSet.columnNames.map((name) => `\`${name}\` = VALUES(\`${name}\`)`);
+  return insertRowSet(connection, rowSet, `ON DUPLICATE KEY UPDATE ${assignments.join(', ')}`);
+}
+
+/** Inserts `rows`, which are objects with the same column names. */
+export function insertRows(connection, tableName, rows) {
+  const columnNames = Object.keys(rows[0] ?? {});
+  const valueLists = rows.map((row) => columnNames.map((name) => row[name]));
+  return insertRowSet(connection, { tableName, columnNames, valueLists });
 }
 
 async function writeChildren(connection, businessId, child, writes) {
@@ -34,27 +45,14 @@ async function writeChildren(connection, businessId, child, writes) {
       .whereIn(parentColumn, staleIds)
       .delete();
   }
-  const rows = changed.flatMap(({ id, record }) =>
-    record[listField].map((element, rowIndex) =>
-      Object.assign(toRow(child, element), {
-        business_id: businessId,
-        [parentColumn]: id,
-        row_index: rowIndex,
-      }),
-    ),
-  );
-  await insertRows(connection, name, rows);
+  await insertRowSet(connection, toChildRowSet(businessId, child, changed));
 }
 
 async function writeRecords(connection, businessId, table, writes) {
-  const buildRow = ({ record, version }) =>
-    Object.assign(toRow(table, record), { business_id: businessId, version });
-  await updateRows(connection, table.name, writes.filter(({ previous }) => previous).map(buildRow));
-  await insertRows(
-    connection,
-    table.name,
-    writes.filter(({ previous }) => !previous).map(buildRow),
-  );
+  const updates = writes.filter(({ previous }) => previous);
+  const creations = writes.filter(({ previous }) => !previous);
+  await updateRowSet(connection, toRowSet(businessId, table, updates));
+  await insertRowSet(connection, toRowSet(businessId, table, creations));
   for (const child of table.children) await writeChildren(connection, businessId, child, writes);
 }
 

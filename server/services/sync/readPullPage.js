@@ -1,16 +1,27 @@
 import { PULLED_ENTITIES } from '@pheri/domain/sync/retention.js';
 import { canManage } from '@pheri/domain/users/roles.js';
 import { queryTable, readRecords } from '../../repositories/readRecords.js';
-import { listVisibleConditions } from '../visibility.js';
+import { TABLES } from '../../repositories/tables.js';
+import { listVisibleConditions, matchAll } from '../visibility.js';
 import { startRound } from './cursor.js';
 import { listResetConditions } from './resetScope.js';
 
 const REMOVAL_STEP = 'removal';
 const STEPS = [REMOVAL_STEP, ...PULLED_ENTITIES];
 
-// A little under the usual sizes, so that a step reads about as many rows as fit on the page.
-const ESTIMATED_BYTES = { sale: 3500, creditNote: 1200 };
-const DEFAULT_ESTIMATED_BYTES = 400;
+// The usual sizes, so that a step reads about as many rows as fit on the page.
+const ESTIMATED_BYTES = { sale: 4500, creditNote: 1500, route: 1500, collection: 750 };
+const DEFAULT_ESTIMATED_BYTES = 500;
+// The rest of a page that is this full is not worth further queries.
+const NEARLY_FULL_SHARE = 0.8;
+
+function buildLatestVersionSql(step) {
+  const { name = 'removals', businessColumn = 'business_id' } = TABLES[step] ?? {};
+  return `(SELECT MAX(version) FROM ${name} WHERE ${businessColumn} = :businessId) AS \`${step}\``;
+}
+
+// Gives each step's highest version, so that an unchanged table costs no query of its own.
+const LATEST_VERSIONS_SQL = `SELECT ${STEPS.map(buildLatestVersionSql).join(', ')}`;
 
 function limitToPosition(query, { afterVersion, untilVersion }) {
   return query.where('version', '>', afterVersion).where('version', '<=', untilVersion);
@@ -34,6 +45,12 @@ async function readChangedRecords(connection, viewer, entity, position, rowLimit
   const conditions = position.resetWindow
     ? listResetConditions(entity, viewer, position.resetWindow)
     : listVisibleConditions(entity, viewer);
+  if (conditions.includes(matchAll)) {
+    return readRecords(connection, businessId, entity, (query) =>
+      limitToPosition(query, position).orderBy('version').limit(rowLimit),
+    );
+  }
+
   const queries = conditions.map((condition) =>
     limitToPosition(queryTable(connection, businessId, entity), position)
       .select('id', 'version')
@@ -56,6 +73,8 @@ function createPage({ maxPullRecordCount, maxPullBytes }) {
 
   return {
     isFull: () => rowCount >= maxPullRecordCount || byteCount >= maxPullBytes,
+    isNearlyFull: () =>
+      rowCount >= maxPullRecordCount || byteCount >= maxPullBytes * NEARLY_FULL_SHARE,
 
     getRowLimit(step) {
       const estimatedBytes = ESTIMATED_BYTES[step] ?? DEFAULT_ESTIMATED_BYTES;
@@ -84,6 +103,10 @@ function createPage({ maxPullRecordCount, maxPullBytes }) {
   };
 }
 
+function finishStep(position) {
+  return { ...position, stepIndex: position.stepIndex + 1, afterVersion: position.sinceVersion };
+}
+
 /** Adds rows of the step at `position` to `page`, and returns the position after them. */
 async function readStep(connection, viewer, position, page) {
   const step = STEPS[position.stepIndex];
@@ -100,7 +123,7 @@ async function readStep(connection, viewer, position, page) {
     afterVersion = row.version;
   }
   if (rows.length === rowLimit) return { ...position, afterVersion };
-  return { ...position, stepIndex: position.stepIndex + 1, afterVersion: position.sinceVersion };
+  return finishStep(position);
 }
 
 const isRoundFinished = (position) => position.stepIndex >= STEPS.length;
@@ -114,11 +137,16 @@ export function isCaughtUp(position, latestVersion) {
  * round's end, so a further round picks it up, and the last page always ends at `latestVersion`.
  */
 export async function readPullPage(connection, viewer, { startPosition, latestVersion, limits }) {
+  const { businessId } = viewer.user;
+  const [[latestVersionByStep]] = await connection.raw(LATEST_VERSIONS_SQL, { businessId });
   const page = createPage(limits);
   let position = startPosition;
-  while (!page.isFull() && !isCaughtUp(position, latestVersion)) {
+  while (!page.isNearlyFull() && !isCaughtUp(position, latestVersion)) {
     if (isRoundFinished(position)) position = startRound(position.untilVersion, latestVersion);
-    position = await readStep(connection, viewer, position, page);
+    const hasChanges = latestVersionByStep[STEPS[position.stepIndex]] > position.afterVersion;
+    position = hasChanges
+      ? await readStep(connection, viewer, position, page)
+      : finishStep(position);
   }
   return { ...page.getContents(), position };
 }
