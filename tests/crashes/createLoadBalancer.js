@@ -10,6 +10,7 @@ export function createLoadBalancer(urls) {
   const pushResults = [];
   const runningPushes = new Set();
   let requestCount = 0;
+  let answerCount = 0;
 
   async function httpAdapter(config) {
     requestCount += 1;
@@ -20,6 +21,7 @@ export function createLoadBalancer(urls) {
     try {
       const response = await sendOverHttp(request);
       pushResults.push(...JSON.parse(response.data).results);
+      answerCount += 1;
       return response;
     } finally {
       runningPushes.delete(request);
@@ -29,5 +31,5 @@ export function createLoadBalancer(urls) {
   const countRunningPushes = (serverUrls) =>
     [...runningPushes].filter((request) => serverUrls.includes(request.baseURL)).length;
 
-  return { httpAdapter, pushResults, countRunningPushes };
+  return { httpAdapter, pushResults, countRunningPushes, getAnswerCount: () => answerCount };
 }

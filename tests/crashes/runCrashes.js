@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
 import { runWithDatabase } from '../../server/config/database.js';
 import { migrateDatabase } from '../../server/config/migrations.js';
@@ -17,20 +18,37 @@ import { signInTestClient } from '../support/signInTestClient.js';
 import { waitUntil } from './createChildProcess.js';
 import { createLoadBalancer } from './createLoadBalancer.js';
 import { createDatabaseProcess, createServerProcess } from './processes.js';
-import { createStaffPhone, startClient } from './startClient.js';
+import { startStaffPhone } from './startStaffPhone.js';
 
-const CLIENT_COUNT = 20;
-const MIN_RESULTS_BETWEEN_KILLS = 30;
+const PHONE_COUNT = 20;
+const MAX_ANSWERS_BEFORE_KILL = 7;
+
+const saveOnAllPhones = (phones) => Promise.all(phones.map((phone) => phone.saveShopVisit()));
+
+/** Makes all phones push, until `answerCount` are answered and another is at `affectedUrls`. */
+async function startPushes({ servers, balancer }, phones, { affectedUrls, answerCount }) {
+  const minAnswerCount = balancer.getAnswerCount() + answerCount;
+  const serverUrls = servers.map((server) => server.url);
+  await saveOnAllPhones(phones);
+  await waitUntil('a push is in flight', async () => {
+    // The scheduler starts a sync from a timer.
+    await sleep(0);
+    if (balancer.countRunningPushes(serverUrls) === 0) await saveOnAllPhones(phones);
+    return (
+      balancer.getAnswerCount() >= minAnswerCount && balancer.countRunningPushes(affectedUrls) > 0
+    );
+  });
+}
 
 /** Kills each server and the database in turn, each time during a push, and starts it again. */
-async function killProcesses({ database, servers, balancer }, killCount) {
+async function killProcesses(cluster, phones, killCount) {
+  const { database, servers, balancer } = cluster;
   const targets = [...servers, database];
   for (let killIndex = 0; killIndex < killCount; killIndex += 1) {
     const target = targets[killIndex % targets.length];
     const affectedUrls = (target === database ? servers : [target]).map((server) => server.url);
-    const minResultCount = balancer.pushResults.length + MIN_RESULTS_BETWEEN_KILLS;
-    await waitUntil('the clients recover', () => balancer.pushResults.length >= minResultCount);
-    await waitUntil('a push is in flight', () => balancer.countRunningPushes(affectedUrls) > 0);
+    const answerCount = 1 + (killIndex % MAX_ANSWERS_BEFORE_KILL);
+    await startPushes(cluster, phones, { affectedUrls, answerCount });
 
     for (const { assertRunning } of targets) assertRunning();
     const pushCount = balancer.countRunningPushes(affectedUrls);
@@ -50,6 +68,7 @@ async function checkRun({ database, servers, balancer }, { businessId, phones, j
   checkBooks(books);
 
   for (const { client, credentials } of phones) {
+    assert.ok(await client.syncEngine.runSync(), 'The last sync failed');
     const freshClient = await signInTestClient(servers[0].url, credentials);
     const { changes: freshChanges } = await freshClient.pullAll();
     checkSyncedClient(client, { books, freshChanges, today: toIndiaDate(new Date()) });
@@ -62,13 +81,17 @@ async function runClients(cluster, killCount) {
   const { admin, ids } = await createApiBusiness(url);
   const journal = createJournal();
   const phones = [];
-  for (let index = 0; index < CLIENT_COUNT; index += 1) {
-    phones.push(await createStaffPhone({ url, admin, httpAdapter }));
+  for (let index = 0; index < PHONE_COUNT; index += 1) {
+    phones.push(await startStaffPhone({ url, admin, httpAdapter, journal }));
   }
 
-  const stopFunctions = phones.map((phone) => startClient(phone, journal));
-  await killProcesses(cluster, killCount);
-  await Promise.all(stopFunctions.map((stopClient) => stopClient()));
+  await killProcesses(cluster, phones, killCount);
+  // A save starts a sync at once, where the retry timer could take minutes.
+  await saveOnAllPhones(phones);
+  await waitUntil('every outbox is empty', () =>
+    phones.every(({ client }) => client.store.getState().outbox.length === 0),
+  );
+  for (const phone of phones) phone.stopSync();
 
   await checkRun(cluster, { businessId: ids.business, phones, journal });
   const duplicateCount = pushResults.filter((result) => result.status === 'duplicate').length;
