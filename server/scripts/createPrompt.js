@@ -8,6 +8,8 @@ export function createPrompt({ isHidden = false } = {}) {
   const { stdin, stdout } = process;
   // In terminal mode readline turns the terminal's echo off, and without an `output` has none itself.
   const reader = createInterface({ input: stdin, terminal: isHidden && Boolean(stdin.isTTY) });
+  // In terminal mode Ctrl+C arrives as input, not as a signal.
+  reader.on('SIGINT', () => process.kill(process.pid, 'SIGINT'));
   const lines = reader[Symbol.asyncIterator]();
 
   async function readAnswer(question) {
