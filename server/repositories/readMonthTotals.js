@@ -7,14 +7,15 @@ const MONTH_TOTALS_SQL = `
     SELECT employee_id, SUM(IF(status = 'cancelled', 0, total_paise)) AS sold,
       SUM(IF(status = 'confirmed', total_paise, 0)) AS undelivered, 0 AS credited,
       SUM(paid_paise) AS received
-    FROM sales WHERE business_id = :businessId AND date BETWEEN :from AND :to
+    FROM sales FORCE INDEX (for_reports)
+    WHERE business_id = :businessId AND date BETWEEN :from AND :to
     GROUP BY employee_id
     UNION ALL
     SELECT refund_employee_id, 0, 0, 0, -refunded_paise FROM sales
     WHERE business_id = :businessId AND status = 'cancelled'
       AND cancelled_date BETWEEN :from AND :to AND refunded_paise > 0
     UNION ALL
-    SELECT employee_id, 0, 0, 0, SUM(amount_paise) FROM collections
+    SELECT employee_id, 0, 0, 0, SUM(amount_paise) FROM collections FORCE INDEX (for_reports)
     WHERE business_id = :businessId AND date BETWEEN :from AND :to AND mode <> 'credit'
     GROUP BY employee_id
     UNION ALL

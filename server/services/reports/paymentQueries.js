@@ -6,6 +6,14 @@ import { decodeRows } from '../../repositories/rowMapping.js';
 import { TABLES } from '../../repositories/tables.js';
 import { queryEntries, queryRefunds, queryReversals, selectSums } from './entryQueries.js';
 
+// The fields of sales and collections that `listPayments` reads.
+const PAYMENT_FIELDS =
+  `id dayBookId employeeId routeId customerId customerName date createdAt status
+  paymentMode paymentReference paidPaise refundedPaise cancelledDate cancelledAt refundDayBookId
+  refundEmployeeId mode reference amountPaise reversedDate reversedAt reversalDayBookId`.split(
+    /\s+/,
+  );
+
 function queryPaidSales(scope) {
   return queryEntries(scope, 'sales').where('paid_paise', '>', 0);
 }
@@ -44,14 +52,15 @@ export async function readCollections(scope) {
   return buildCollectionsReport([...salePayments, ...refunds, ...collections, ...reversals]);
 }
 
-/** Returns the records of `table` that any of `queries` finds, once each and without child rows. */
+/** Returns the `PAYMENT_FIELDS` of each record of `table` that any of `queries` finds. */
 async function readDistinctRecords(table, queries) {
-  const columns = Object.fromEntries(table.columns.map(({ field, name }) => [field, name]));
+  const columns = table.columns.filter(({ field }) => PAYMENT_FIELDS.includes(field));
+  const aliases = Object.fromEntries(columns.map(({ field, name }) => [field, name]));
   const rowsById = new Map();
   for (const query of queries) {
-    for (const row of await query.select(columns)) rowsById.set(row.id, row);
+    for (const row of await query.select(aliases)) rowsById.set(row.id, row);
   }
-  return decodeRows(table, [...rowsById.values()]);
+  return decodeRows({ columns }, [...rowsById.values()]);
 }
 
 export async function readPayments(scope) {
