@@ -40,6 +40,8 @@ function createAcceptanceProject(platform) {
 module.exports = {
   // With a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores doubles the run.
+  maxWorkers: '100%',
   projects: [
     createProject('phone', 'android', 'mobile'),
     createAcceptanceProject('android'),

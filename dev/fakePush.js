@@ -1,4 +1,4 @@
-function subscribe(callbacks, callback) {
+function addCallback(callbacks, callback) {
   callbacks.add(callback);
   return () => {
     callbacks.delete(callback);
@@ -26,16 +26,16 @@ export function createFakePush() {
   }
 
   function onOpen(callback) {
-    const unsubscribe = subscribe(openCallbacks, callback);
+    const unsubscribe = addCallback(openCallbacks, callback);
     if (launchNotification) emitOpen(launchNotification);
     return unsubscribe;
   }
 
   return {
     register: async () => 'fake-push-token',
-    onReceive: (callback) => subscribe(receiveCallbacks, callback),
+    onReceive: (callback) => addCallback(receiveCallbacks, callback),
     onOpen,
-    async present(notification) {
+    async presentNotification(notification) {
       presentedNotifications.push(notification);
     },
     emitReceive,

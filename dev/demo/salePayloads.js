@@ -68,7 +68,7 @@ export async function buildUsualSale(demo, visit, type = 'market_only') {
     lines.push({ ...line, discountBp: line.discountBp + tradeDiscountBp });
     if (lines.length === lineCount) break;
   }
-  return { ...buildEntryPayload(demo, visit), type, lines };
+  return { ...buildEntryPayload(demo, visit), type, lines, roundsToRupee: true };
 }
 
 /** Returns a full cash payment, with a cash discount that brings the total down to ten rupees. */

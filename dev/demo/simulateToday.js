@@ -62,7 +62,12 @@ async function sellBeyondStock(demo, shift) {
   const visit = { ...shift, shop: requireByName(demo.shops, 'Hotel Sagar') };
   const product = requireByName(demo.products, 'Nilvi Tea Gold 250 g');
   const lines = [await buildLine(demo, visit, product, { qty: 50 })];
-  const fields = { ...buildEntryPayload(demo, visit), type: 'market_only', lines };
+  const fields = {
+    ...buildEntryPayload(demo, visit),
+    type: 'market_only',
+    lines,
+    roundsToRupee: true,
+  };
   const payload = { ...fields, ...buildCashPayment(fields) };
   await demo.pushItem(shift.user, { entity: 'sale', op: 'create', payload }, 'INSUFFICIENT_STOCK');
 }

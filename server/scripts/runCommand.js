@@ -1,6 +1,6 @@
 import { isDatabaseUnavailable } from '../config/database.js';
 
-function describeFailure(error) {
+function formatCommandError(error) {
   if (!isDatabaseUnavailable(error)) return error.message;
   return `Cannot use the database at DATABASE_URL (${error.sqlMessage ?? error.code ?? error.name}).`;
 }
@@ -10,7 +10,7 @@ export async function runCommand(main) {
   try {
     await main();
   } catch (error) {
-    console.error(describeFailure(error));
+    console.error(formatCommandError(error));
     process.exit(1);
   }
 }

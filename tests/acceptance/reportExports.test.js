@@ -46,7 +46,7 @@ function readScreenRows() {
 async function launchWithCollections() {
   const business = await createBusiness();
   const { admin, items } = business;
-  const collect = async (dayCount, fields) =>
+  const pushCollection = async (dayCount, fields) =>
     admin.applyItem(
       items.buildCollection({ ...(await addPastDayBook(business, dayCount)), ...fields }),
     );
@@ -58,9 +58,13 @@ async function launchWithCollections() {
       paidPaise: 999,
     }),
   );
-  await collect(6, { amountPaise: 12_345_650 });
-  await collect(3, { amountPaise: 70_001, mode: 'upi', reference: '600123456789' });
-  const cheque = await collect(1, { amountPaise: 500_000, mode: 'cheque', reference: '4471' });
+  await pushCollection(6, { amountPaise: 12_345_650 });
+  await pushCollection(3, { amountPaise: 70_001, mode: 'upi', reference: '600123456789' });
+  const cheque = await pushCollection(1, {
+    amountPaise: 500_000,
+    mode: 'cheque',
+    reference: '4471',
+  });
   await admin.applyItem(items.buildReversal(cheque));
   await admin.applyItem(items.buildSale({ paymentMode: 'cash', paidPaise: 5000 }));
 

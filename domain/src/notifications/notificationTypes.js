@@ -46,6 +46,12 @@ export const NOTIFICATION_TYPES = {
     title: 'An entry needs review',
     body: 'An entry by {{userName}} is not in the books yet.',
   },
+  moneyInReview: {
+    kind: 'alert',
+    refType: 'reviewItem',
+    title: 'An entry needs review',
+    body: '{{customerName}}, {{amountPaise, money}}, by {{userName}}: not in the books yet.',
+  },
   moneyDiscarded: {
     kind: 'alert',
     refType: 'reviewItem',

@@ -15,7 +15,8 @@ function listDeliveries({ listNotifications, getRecord }, type) {
 const STAFF_ACTIONS = [
   ['orderBooked', 'order_update', buildOrder],
   ['unverifiedCheck', 'alert', (items) => items.buildAttendance()],
-  ['reviewOpened', 'alert', buildRejectedSale],
+  ['moneyInReview', 'alert', buildRejectedSale],
+  ['reviewOpened', 'alert', (items) => items.buildProduct()],
   [
     'creditAdjusted',
     'alert',

@@ -39,5 +39,11 @@ export async function openReviewItem(repository, item, rejection, context) {
 
   // The cash has changed hands even though the entry is not in the books.
   await addToExpectedCash(repository, dayBook?.id, summary.paymentMode, receivedPaise);
-  await storeNotification(repository, context, { type: 'reviewOpened', refId: item.clientId });
+
+  const { customerName, amountPaise } = summary;
+  await storeNotification(repository, context, {
+    type: customerName && amountPaise > 0 ? 'moneyInReview' : 'reviewOpened',
+    refId: item.clientId,
+    params: { customerName, amountPaise },
+  });
 }

@@ -17,11 +17,16 @@ export function EmptyState({ icon, title, message, actionLabel, onAction }) {
           {message}
         </AppText>
       )}
-      {onAction && <AppButton mode="filled" label={actionLabel} onPress={onAction} />}
+      {onAction && (
+        <Column style={styles.action}>
+          <AppButton mode="filled" label={actionLabel} onPress={onAction} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 32, paddingHorizontal: SPACING.section },
+  action: { minWidth: 180, maxWidth: '100%' },
 });

@@ -20,7 +20,7 @@ export function presentNewNotifications(store, pushGateway) {
     Promise.allSettled(
       added.slice(-MAX_PRESENTED_COUNT).map((notification) => {
         const { id, refType, refId } = notification;
-        return pushGateway.present({
+        return pushGateway.presentNotification({
           id,
           refType,
           refId,

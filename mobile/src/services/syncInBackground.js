@@ -6,7 +6,7 @@ import { getReviewItemId, watchRejections } from './review/watchRejections.js';
 function presentRejections(pushGateway, rejections) {
   const [{ item }] = rejections;
   const target = { id: item.clientId, refType: 'reviewItem', refId: getReviewItemId(item) };
-  return pushGateway.present({ ...target, ...describeRejections(i18n.t, rejections) });
+  return pushGateway.presentNotification({ ...target, ...describeRejections(i18n.t, rejections) });
 }
 
 /** Runs one sync and media upload for the signed-in user, if any. Throws if the sync fails. */

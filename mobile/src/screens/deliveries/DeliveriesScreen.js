@@ -57,12 +57,12 @@ export default function DeliveriesScreen({ navigation, route: { params } }) {
     [allOrders, routes, customerTable],
   );
   const ownDayBook = useEntryDayBook();
-  const routeId = params?.routeId ?? ownDayBook?.routeId;
-  const group = groups.find(({ route }) => route.id === routeId) ?? groups[0];
+  const [routeId, setRouteId] = useState(params?.routeId ?? ownDayBook?.routeId);
+  const group = groups.find(({ route }) => route.id === routeId);
   const [query, setQuery] = useState('');
   const matches = useSearch(allOrders, getSearchText, query);
 
-  if (!group) {
+  if (groups.length === 0) {
     return (
       <StackScreen title={t('deliveries.title')}>
         <EmptyState
@@ -74,7 +74,8 @@ export default function DeliveriesScreen({ navigation, route: { params } }) {
     );
   }
 
-  const shownOrders = query ? matches : group.orders;
+  const routeOrders = group?.orders ?? groups.flatMap(({ orders }) => orders);
+  const shownOrders = query ? matches : routeOrders;
   const totalPaise = sumBy(shownOrders, (order) => order.totalPaise);
   const routeOptions = groups.map(({ route, orders }) => ({
     value: route.id,
@@ -87,6 +88,7 @@ export default function DeliveriesScreen({ navigation, route: { params } }) {
       title={t('deliveries.title')}
       subtitle={t('deliveries.summary', { count: shownOrders.length, totalPaise })}
       actions={
+        group &&
         !query && (
           <AppButton
             mode="text"
@@ -110,9 +112,9 @@ export default function DeliveriesScreen({ navigation, route: { params } }) {
             <SearchField placeholder={t('deliveries.search')} value={query} onChange={setQuery} />
             {!query && (
               <ChoiceChips
-                options={routeOptions}
-                value={group.route.id}
-                onChange={(newRouteId) => navigation.setParams({ routeId: newRouteId })}
+                options={[{ value: null, label: t('common.all') }, ...routeOptions]}
+                value={group?.route.id ?? null}
+                onChange={setRouteId}
               />
             )}
           </>

@@ -50,7 +50,7 @@ function onOpen(callback) {
   return () => subscription.remove();
 }
 
-async function present({ id, title, body, refType, refId }) {
+async function presentNotification({ id, title, body, refType, refId }) {
   const { granted } = await Notifications.getPermissionsAsync();
   if (!granted) return;
   await createChannel();
@@ -72,5 +72,5 @@ export function createPushGateway() {
       shouldSetBadge: false,
     }),
   });
-  return { register, onReceive, onOpen, present };
+  return { register, onReceive, onOpen, presentNotification };
 }

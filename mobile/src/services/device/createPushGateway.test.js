@@ -49,7 +49,7 @@ test('register returns no push token', async () => {
 });
 
 test('present raises a local notification that names its record', async () => {
-  await gateway.present(NOTIFICATION);
+  await gateway.presentNotification(NOTIFICATION);
 
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject(REQUEST);
 });
@@ -57,7 +57,7 @@ test('present raises a local notification that names its record', async () => {
 test('present does nothing without permission', async () => {
   Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
-  await gateway.present(NOTIFICATION);
+  await gateway.presentNotification(NOTIFICATION);
 
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
