@@ -7,12 +7,13 @@ async function downloadContent(content, fileName, mimeType) {
 }
 
 async function fetchBlob(url, headers) {
+  let response;
   try {
-    const response = await fetch(url, { headers });
+    response = await fetch(url, { headers });
     if (response.status !== 200) throw new Error(`${url} answered status ${response.status}`);
     return await response.blob();
   } catch (cause) {
-    throw new DeviceError('DOWNLOAD_FAILED', { cause });
+    throw new DeviceError('DOWNLOAD_FAILED', { cause, status: response?.status });
   }
 }
 

@@ -4,6 +4,7 @@ import { buildItem } from '@pheri/domain/testing/items.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import supertest from 'supertest';
 import { i18n } from '../../mobile/src/locales/i18n.js';
+import { DeviceError } from '../../mobile/src/services/device/DeviceError.js';
 import { createBusiness, launchSignedIn } from './support/launchApp.js';
 import { choosePickerOption, enterText, pressControl } from './support/userActions.js';
 
@@ -41,6 +42,19 @@ test('the Tally download uses the ledger name that the admin set', async () => {
 
   const [{ url, headers }] = shareDownload.mock.lastCall;
   expect((await supertest(url).get('').set(headers).buffer()).text).toContain('Local Sales');
+});
+
+test.each([
+  [400, /has the same name as a shop/],
+  [429, /busy with other exports/],
+])('a download refused with status %i says why', async (status, expectedMessage) => {
+  const app = await launchScreen((await createBusiness()).admin, 'TallyExport');
+  const error = new DeviceError('DOWNLOAD_FAILED', { status });
+  app.phone.device.share.shareDownload.mockRejectedValue(error);
+
+  await pressControl('Share Tally XML');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a missing HSN code leads to the product, and leaves the list once it is added', async () => {

@@ -9,6 +9,14 @@ import { describeError } from '../../locales/describeError.js';
 import { requireSync } from '../../services/requireSync.js';
 
 const BYTES_PER_KB = 1024;
+// The screens send valid queries, so a Tally name clash is the only cause of a 400.
+const REFUSAL_CAUSES_BY_STATUS = { 400: 'tallyNameClash', 403: 'forbidden', 429: 'serverBusy' };
+
+function describeDownloadError(t, error) {
+  if (error.code !== 'DOWNLOAD_FAILED') return describeError(t, error);
+  const cause = REFUSAL_CAUSES_BY_STATUS[error.status];
+  return describeError(t, { code: error.code, details: { cause } });
+}
 
 /** The ActionBar that downloads the API's `path` with the query `params` and shares the file. */
 export function DownloadBar({ label, path, params, fileName, mimeType }) {
@@ -40,7 +48,7 @@ export function DownloadBar({ label, path, params, fileName, mimeType }) {
   }
 
   return (
-    <ActionBar errorMessage={error && describeError(t, error)}>
+    <ActionBar errorMessage={error && describeDownloadError(t, error)}>
       <AppButton
         fills
         mode="filled"

@@ -29,6 +29,12 @@ async function shareBytes({ bytes, fileName, mimeType }) {
   await shareAsync(file.uri, { mimeType });
 }
 
+/** expo-file-system reports a response's status only in the error message, and drops its body. */
+function parseHttpStatus({ message }) {
+  const match = /response has status:? (\d{3})/.exec(message);
+  return match ? Number(match[1]) : undefined;
+}
+
 /** Streams `url` to a file and shares it. Throws DeviceError if the file is not received whole. */
 async function shareDownload({ url, headers, fileName, mimeType, onProgress }) {
   const file = allocateTemporaryFile(fileName);
@@ -39,7 +45,7 @@ async function shareDownload({ url, headers, fileName, mimeType, onProgress }) {
     });
   } catch (cause) {
     deleteTemporaryFile(file.uri);
-    throw new DeviceError('DOWNLOAD_FAILED', { cause });
+    throw new DeviceError('DOWNLOAD_FAILED', { cause, status: parseHttpStatus(cause) });
   }
   await shareAsync(file.uri, { mimeType });
 }

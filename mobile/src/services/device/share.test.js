@@ -82,6 +82,15 @@ test('shareDownload discards a partial download', async () => {
   expect(bytesByUri.size).toBe(0);
 });
 
+test.each([
+  ['Android', 'Unable to download a file: response has status: 429'],
+  ['iOS', 'Unable to download a file: response has status 429'],
+])('shareDownload reports the status of a refused download on %s', async (_platform, message) => {
+  File.downloadFileAsync.mockRejectedValue(new Error(message));
+
+  await expect(share.shareDownload(DOWNLOAD)).rejects.toMatchObject({ status: 429 });
+});
+
 test('shareText opens the share sheet with the text', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({});
 
