@@ -1,6 +1,12 @@
 import { buildItem } from '@pheri/domain/testing/items.js';
 import { screen } from '@testing-library/react-native';
-import { createBusiness, launchSignedIn } from './support/launchApp.js';
+import { registerTestClient } from '../../server/testing/createApiBusiness.js';
+import {
+  createBusiness,
+  enterCredentials,
+  launchApp,
+  launchSignedIn,
+} from './support/launchApp.js';
 import { enterText, pressControl } from './support/userActions.js';
 
 async function saveAndPull(app, apiClient, entity, name) {
@@ -121,4 +127,21 @@ test('a manager changes the visit order of a route', async () => {
   const route = await saveAndPull(app, manager, 'route', 'Station Road');
 
   expect(route.customerOrder).toEqual([lastCustomer.payload.id, ids.customer]);
+});
+
+test('the first route, added from the customer form, is selected there', async () => {
+  const founder = await registerTestClient(process.env.TEST_API_URL);
+  const app = await launchApp();
+  await enterCredentials(founder.credentials);
+  await enterText('Business name', 'Asha Agencies');
+  await pressControl('Create business');
+  await screen.findByRole('tab', { name: 'Home' });
+  await app.openScreen('CustomerForm');
+
+  await pressControl('Add route');
+  await enterText('Route name', 'Old Market');
+  await pressControl('Save');
+
+  await screen.findByLabelText('Shop name');
+  expect(await screen.findByText('Old Market')).toBeOnTheScreen();
 });

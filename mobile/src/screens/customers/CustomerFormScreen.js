@@ -1,5 +1,6 @@
 import { createCustomerSchema } from '@pheri/domain/customers/customerSchemas.js';
 import { canManage } from '@pheri/domain/users/roles.js';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton.js';
 import { BoundField } from '../../components/form/BoundField.js';
@@ -65,11 +66,19 @@ export default function CustomerFormScreen({ navigation, route: { params } }) {
   const saveWithApproval = useSaveWithApproval();
   const customer = useRecord('customer', params?.customerId);
   const routes = useRecords('route');
+  const onlyRouteId = routes.length === 1 ? routes[0].id : null;
   const { form, buildIntent } = useRecordForm('customer', createCustomerSchema, customer, {
     ...NEW_CUSTOMER,
-    routeId: params?.routeId ?? (routes.length === 1 ? routes[0].id : null),
+    routeId: params?.routeId ?? onlyRouteId,
     ...(isManager && { priceListId: null, openingBalancePaise: 0, openingBalanceDate: today }),
   });
+
+  // The first route can be added while this form is open.
+  useEffect(() => {
+    if (onlyRouteId && !form.getValues('routeId')) {
+      form.setValue('routeId', onlyRouteId, { shouldValidate: true });
+    }
+  }, [form, onlyRouteId]);
 
   async function saveCustomer(values) {
     const outcome = await saveWithApproval([buildIntent(values)]);
