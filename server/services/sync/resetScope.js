@@ -24,17 +24,24 @@ const matchUnsettledCash = (query) =>
       PAISE_PER_RUPEE,
     ]);
 
+// For use beside a condition that an index serves, whose rows are then read only once.
+const matchAny = (conditions) => (query) => {
+  for (const condition of conditions) query.orWhere(condition);
+};
+
 function combineConditions(firstConditions, secondConditions) {
   return firstConditions.flatMap((first) =>
     secondConditions.map((second) => matchBoth(first, second)),
   );
 }
 
-function listRecentConditions(entity, startDate) {
-  const conditions = [matchFrom('date', startDate)];
+/** Returns the conditions for records that match any of `scopes` and have an event from `startDate`. */
+function listRecentConditions(entity, scopes, startDate) {
+  const conditions = combineConditions(scopes, [matchFrom('date', startDate)]);
+  const addLaterEvent = (condition) => conditions.push(matchBoth(matchAny(scopes), condition));
   if (entity === 'sale')
-    conditions.push(matchBoth(matchStatus('cancelled'), matchFrom('cancelled_date', startDate)));
-  if (entity === 'collection') conditions.push(matchFrom('reversed_date', startDate));
+    addLaterEvent(matchBoth(matchStatus('cancelled'), matchFrom('cancelled_date', startDate)));
+  if (entity === 'collection') addLaterEvent(matchFrom('reversed_date', startDate));
   return conditions;
 }
 
@@ -44,7 +51,7 @@ function listUnfinishedConditions(entity, viewer) {
   switch (entity) {
     case 'sale':
       return [
-        ...combineConditions(visibleConditions, [matchStatus('confirmed')]),
+        matchBoth(matchAny(visibleConditions), matchStatus('confirmed')),
         matchBoth(matchRouteEntries(viewer), matchUnpaid),
       ];
     case 'dayBook':
@@ -85,11 +92,10 @@ export function listResetConditions(entity, viewer, { today, historyStartDate })
     case 'attendance':
     case 'reviewItem':
       return [
-        ...combineConditions(
-          listOwnConditions(entity, viewer),
-          listRecentConditions(entity, ownStartDate),
-        ),
-        ...(canManage(viewer.user) ? listRecentConditions(entity, historyStartDate) : []),
+        ...listRecentConditions(entity, listOwnConditions(entity, viewer), ownStartDate),
+        ...(canManage(viewer.user)
+          ? listRecentConditions(entity, visibleConditions, historyStartDate)
+          : []),
         ...listUnfinishedConditions(entity, viewer),
       ];
     default:
