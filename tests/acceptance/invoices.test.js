@@ -72,6 +72,20 @@ test('"Cancel and rebill" keeps the payment and opens a copy of the sale', async
   expect(await admin.getRecord('customer', ids.customer)).toMatchObject({ balancePaise: -10_000 });
 });
 
+test('a rebill continues after the manager starts a day book for it', async () => {
+  const { app, staff, items } = await openInvoice('manager', { type: 'market_order' });
+  await act(() => staff.applyItem(items.buildClosing()));
+  await act(() => app.getClient().syncEngine.runSync());
+  await pressControl('Cancel and rebill');
+  await pressControl('Wrong items or price');
+  await pressControl('Cancel and rebill');
+
+  await pressControl('New day book');
+  await pressControl('Assign day book');
+
+  expect(await screen.findByDisplayValue('4')).toBeOnTheScreen();
+});
+
 test('a request by staff cancels the sale only once a manager approves it', async () => {
   const { app, manager, items } = await openInvoice('staff');
   await pressControl('Ask to cancel');

@@ -15,7 +15,10 @@ import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { DeliveryRoutesField } from './DeliveryRoutesField.js';
 
-/** Creates a day book, with `params.date` and `params.employeeId` filled in, or reassigns one. */
+/**
+ * Creates a day book, with `params.date`, `routeId` and `employeeId` filled in, or reassigns one.
+ * The user's own day book for today opens once saved, unless `params.returnsToCaller` is set.
+ */
 export default function DayBookFormScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { store } = useClient();
@@ -26,7 +29,7 @@ export default function DayBookFormScreen({ navigation, route: { params } }) {
   const employees = useRecordsBy('user', 'active', true);
   const { form, buildIntent } = useRecordForm('dayBook', createDayBookSchema, dayBook, {
     date: params?.date ?? today,
-    routeId: null,
+    routeId: params?.routeId ?? null,
     employeeId: params?.employeeId ?? null,
     deliveryRouteIds: [],
   });
@@ -51,7 +54,8 @@ export default function DayBookFormScreen({ navigation, route: { params } }) {
 
   async function saveDayBook(values) {
     await store.saveItem(buildIntent(values));
-    if (!dayBook && values.employeeId === user.id && values.date === today) {
+    const isOwnForToday = values.employeeId === user.id && values.date === today;
+    if (!dayBook && isOwnForToday && !params?.returnsToCaller) {
       navigation.replace('DayBook', { dayBookId: values.id });
       return;
     }

@@ -17,6 +17,8 @@ import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 const REASON_NAMES = ['wrongItems', 'wrongShop', 'duplicate', 'refused'];
+// The copy is for the same customer, so a rebill cannot correct the other mistakes.
+const REBILL_REASON_NAMES = ['wrongItems'];
 
 const TEXT_KEYS = {
   cancel: { explanation: 'invoices.cancel.explanation', submit: 'invoices.cancel.action' },
@@ -61,7 +63,8 @@ export function CancelSaleSheet({ sale, mode, onSaved, onClose }) {
   }
 
   const { submitForm, errorMessage } = useFormSubmit(form, saveCancellation);
-  const reasons = REASON_NAMES.map((name) => t(`invoices.cancel.reasons.${name}`));
+  const reasonNames = mode === 'rebill' ? REBILL_REASON_NAMES : REASON_NAMES;
+  const reasons = reasonNames.map((name) => t(`invoices.cancel.reasons.${name}`));
 
   return (
     <BottomSheet

@@ -29,7 +29,7 @@ export function DayBookSheet({ authorId, onSelect, onClose }) {
 
   function openDayBookForm() {
     onClose();
-    navigation.navigate('DayBookForm');
+    navigation.navigate('DayBookForm', { returnsToCaller: true });
   }
 
   const renderRow = (dayBook) => (

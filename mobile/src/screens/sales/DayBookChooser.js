@@ -10,7 +10,7 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useCurrentUser, useRecordsBy, useTable } from '../../hooks/storeHooks.js';
 import { useToday } from '../../hooks/useToday.js';
 
-function OpenDayBookList({ onSelect }) {
+function OpenDayBookList({ newDayBookParams, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userTable = useTable('user');
@@ -28,12 +28,18 @@ function OpenDayBookList({ onSelect }) {
           onPress={() => onSelect(dayBook.id)}
         />
       )}
-      empty={<EmptyState icon="book-open-outline" title={t('sales.dayBook.noneOpen')} />}
+      empty={
+        <EmptyState
+          icon="book-open-outline"
+          title={t('sales.dayBook.noneOpen')}
+          message={t('sales.dayBook.noneOpenHint')}
+        />
+      }
       footer={
         <AppButton
           icon="plus"
           label={t('dayBooks.form.new')}
-          onPress={() => navigation.navigate('DayBookForm')}
+          onPress={() => navigation.navigate('DayBookForm', newDayBookParams)}
         />
       }
     />
@@ -41,14 +47,17 @@ function OpenDayBookList({ onSelect }) {
 }
 
 /** Lets a manager choose one of today's day books, and tells staff why they cannot sell. */
-export function DayBookChooser({ title, isClosed, onSelect }) {
+export function DayBookChooser({ title, routeId, isClosed, onSelect }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
 
   if (canManage(user)) {
     return (
       <StackScreen title={title} subtitle={t('sales.dayBook.choose')}>
-        <OpenDayBookList onSelect={onSelect} />
+        <OpenDayBookList
+          newDayBookParams={{ routeId, employeeId: user.id, returnsToCaller: true }}
+          onSelect={onSelect}
+        />
       </StackScreen>
     );
   }

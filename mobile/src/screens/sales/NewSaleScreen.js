@@ -28,6 +28,7 @@ function SaleEntry({ title, params, original, buildCopyFields }) {
     return (
       <DayBookChooser
         title={title}
+        routeId={customer?.routeId}
         isClosed={Boolean(namedDayBook ?? ownDayBook)}
         onSelect={(dayBookId) => navigation.setParams({ dayBookId })}
       />
