@@ -46,7 +46,6 @@ test('a manager records the cash of a closed day book from the attention list', 
   await staff.applyItem(items.buildClosing({ countedCashPaise: 5000 }));
   const app = await launchSignedIn(manager);
   await pressControl('₹50 not received');
-  await pressControl('Station Road');
 
   await pressControl('Record cash received');
   await pressControl('Save');

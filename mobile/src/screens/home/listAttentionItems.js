@@ -17,6 +17,13 @@ function describeReview(t, entries) {
   };
 }
 
+/** Returns the route of the only day book, or of the list filtered by `preset`. */
+function getDayBookDestination(dayBooks, preset) {
+  return dayBooks.length === 1
+    ? ['DayBook', { dayBookId: dayBooks[0].id }]
+    : ['DayBooks', { preset }];
+}
+
 function describeUnsettledCash(t, dayBooks) {
   const { unreceivedPaise, shortPaise, extraPaise } = summarizeUnsettledCash(dayBooks);
   return {
@@ -28,7 +35,7 @@ function describeUnsettledCash(t, dayBooks) {
       shortPaise > 0 && t('dayBooks.cash.short', { amountPaise: shortPaise }),
       extraPaise > 0 && t('dayBooks.cash.extra', { amountPaise: extraPaise }),
     ),
-    destination: ['DayBooks', { preset: 'cashDue' }],
+    destination: getDayBookDestination(dayBooks, 'cashDue'),
   };
 }
 
@@ -39,7 +46,7 @@ function describeLeftOpen(t, dayBooks) {
     iconTone: 'warning',
     title: t('home.attention.leftOpen', { count: dayBooks.length }),
     subtitle: joinDetails(oldest.routeName, t('format.dayDate', { value: oldest.date })),
-    destination: ['DayBooks', { preset: 'leftOpen' }],
+    destination: getDayBookDestination(dayBooks, 'leftOpen'),
   };
 }
 
