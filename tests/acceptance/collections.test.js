@@ -122,3 +122,12 @@ test('a statement that starts before the cache runs from the opening balance to 
     /Brought forward.*₹50\.00.*₹150\.00.*Balance due.*₹350\.00/s,
   );
 });
+
+test('a manager who collects more than the balance is told where to approve it', async () => {
+  await openLedger('manager');
+  await enterCollection('400');
+
+  await pressControl('Save collection');
+
+  expect(await screen.findByText(/once you approve it in Needs review/)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { canOverride } from '@pheri/domain/review/overrides.js';
+import { canManage } from '@pheri/domain/users/roles.js';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ToastHost.js';
 import { useClient } from '../context/ClientContext.js';
@@ -31,9 +32,11 @@ export function useSaveWithApproval() {
   }
 
   async function sendForApproval(intents, error) {
+    const isManager = canManage(getUser());
+    const explanation = isManager ? t('approval.managerExplanation') : t('approval.explanation');
     const isConfirmed = await askConfirmation({
-      title: t('approval.needsManager'),
-      message: `${describeError(t, error)}\n\n${t('approval.explanation')}`,
+      title: isManager ? t('approval.needsReview') : t('approval.needsManager'),
+      message: `${describeError(t, error)}\n\n${explanation}`,
       confirmLabel: t('approval.send'),
     });
     if (!isConfirmed) return 'declined';
