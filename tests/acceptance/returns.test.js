@@ -50,6 +50,16 @@ test('returning a whole bill offline gives a provisional credit note to share', 
   expect((await shareOpenDocument(app)).html).toContain('Provisional credit note');
 });
 
+test('"Done" closes a new credit note', async () => {
+  await openReturnForm();
+  await enterText(PRODUCT_NAME, '5');
+  await saveReturn();
+
+  await pressControl('Done');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
 test('the quantity stops at what the bill holds', async () => {
   await openReturnForm();
 

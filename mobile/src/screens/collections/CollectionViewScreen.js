@@ -1,8 +1,6 @@
 import { formatShortMoney } from '@pheri/domain/common/money.js';
 import { canManage } from '@pheri/domain/users/roles.js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '../../components/ActionBar.js';
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
 import { CustomerRow } from '../../components/CustomerRow.js';
@@ -17,6 +15,7 @@ import { Panel } from '../../components/Panel.js';
 import { PendingBadge } from '../../components/PendingBadge.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
+import { ShareActionBar } from '../../components/ShareActionBar.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { SummaryLine } from '../../components/SummaryLine.js';
 import { useClient } from '../../context/ClientContext.js';
@@ -114,7 +113,6 @@ function CollectionDetails({ collection, settledLines }) {
 
 function CollectionView({ collection, isNew }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { share } = useServices();
   const { paperSize } = usePreferences();
   const business = useBusiness();
@@ -132,24 +130,7 @@ function CollectionView({ collection, isNew }) {
       actions={<PendingBadge recordId={collection.id} />}
     >
       <CollectionDetails collection={collection} settledLines={settledLines} />
-      <ActionBar>
-        <AppButton
-          fills
-          mode={isNew ? 'outlined' : 'filled'}
-          icon="share-variant-outline"
-          label={t('collections.shareReceipt')}
-          onPress={shareReceipt}
-        />
-        {isNew && (
-          <AppButton
-            fills
-            mode="filled"
-            icon="check"
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-      </ActionBar>
+      <ShareActionBar label={t('collections.shareReceipt')} isNew={isNew} onShare={shareReceipt} />
     </StackScreen>
   );
 }

@@ -1,14 +1,13 @@
 import { hasPendingNumber } from '@pheri/domain/business/documentNumbers.js';
 import { formatMoney } from '@pheri/domain/common/money.js';
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '../../components/ActionBar.js';
-import { AppButton } from '../../components/AppButton.js';
 import { DetailsPanel, PartiesPanel, TotalsPanel } from '../../components/DocumentPanels.js';
 import { ListRow } from '../../components/ListRow.js';
 import { MissingDocument } from '../../components/MissingDocument.js';
 import { Notice } from '../../components/Notice.js';
 import { RecordList } from '../../components/RecordList.js';
 import { RowGroup } from '../../components/RowGroup.js';
+import { ShareActionBar } from '../../components/ShareActionBar.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import { usePreferences, useServices } from '../../context/RuntimeContext.js';
@@ -106,15 +105,11 @@ export default function CreditNoteViewScreen({ navigation, route: { params } }) 
           </>
         }
       />
-      <ActionBar>
-        <AppButton
-          fills
-          mode="filled"
-          icon="share-variant-outline"
-          label={t('documents.sharePdf')}
-          onPress={shareCreditNote}
-        />
-      </ActionBar>
+      <ShareActionBar
+        label={t('documents.sharePdf')}
+        isNew={params.isNew}
+        onShare={shareCreditNote}
+      />
     </StackScreen>
   );
 }

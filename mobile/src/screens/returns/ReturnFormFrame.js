@@ -62,7 +62,10 @@ export function ReturnFormFrame({
     const payload = { id: newId, createdAt: getNow(), ...resentPayload, ...fields, reason };
     const outcome = await saveWithApproval([{ entity: 'creditNote', op: 'create', payload }]);
     if (outcome === 'declined') return;
-    const creditNoteRoute = { name: 'CreditNoteView', params: { creditNoteId: payload.id } };
+    const creditNoteRoute = {
+      name: 'CreditNoteView',
+      params: { creditNoteId: payload.id, isNew: true },
+    };
     replaceScreens(navigation, ['NewReturn'], outcome === 'saved' ? [creditNoteRoute] : []);
   }
 
