@@ -8,11 +8,26 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-function createProject(displayName, platform, testDirectory) {
+// The whole-app tests that `npm test` runs under the iOS preset too; `test:ios-extended` has the rest.
+const IOS_CORE_TESTS = [
+  'collections',
+  'dayBook',
+  'deliveries',
+  'home',
+  'incentives',
+  'invoices',
+  'newSale',
+  'notifications',
+  'payment',
+  'platformBehavior',
+  'reportExports',
+].join('|');
+
+function createProject(displayName, platform, testPattern) {
   return {
     displayName,
     preset: `jest-expo/${platform}`,
-    testMatch: [`<rootDir>/${testDirectory}/**/*.test.js`],
+    testMatch: [`<rootDir>/${testPattern}.test.js`],
     testEnvironment: '<rootDir>/tests/jest/PhoneEnvironment.cjs',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
@@ -29,9 +44,9 @@ function createProject(displayName, platform, testDirectory) {
   };
 }
 
-function createAcceptanceProject(platform) {
+function createAcceptanceProject(displayName, platform, fileNamePattern) {
   return {
-    ...createProject(platform, platform, 'tests/acceptance'),
+    ...createProject(displayName, platform, `tests/acceptance/${fileNamePattern}`),
     globalSetup: '<rootDir>/tests/jest/startApi.cjs',
     globalTeardown: '<rootDir>/tests/jest/stopApi.cjs',
   };
@@ -43,8 +58,9 @@ module.exports = {
   // The default leaves one core idle, which on two cores doubles the run.
   maxWorkers: '100%',
   projects: [
-    createProject('phone', 'android', 'mobile'),
-    createAcceptanceProject('android'),
-    createAcceptanceProject('ios'),
+    createProject('phone', 'android', 'mobile/**/*'),
+    createAcceptanceProject('android', 'android', '*'),
+    createAcceptanceProject('ios', 'ios', `@(${IOS_CORE_TESTS})`),
+    createAcceptanceProject('ios-extended', 'ios', `!(${IOS_CORE_TESTS})`),
   ],
 };

@@ -14,7 +14,7 @@ function getChipColors(colors, isSelected, isOnBrand) {
   }
   return isSelected
     ? { tone: 'onBrand', backgroundColor: colors.brandFill, borderColor: colors.brandFill }
-    : { tone: 'text', borderColor: colors.divider };
+    : { tone: 'text', borderColor: colors.chipOutline };
 }
 
 function ChoiceChip({ label, isSelected, isOnBrand, role = 'radio', onPress, onLayout }) {

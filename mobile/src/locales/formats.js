@@ -7,8 +7,10 @@ const DATE_LOCALES = { en: enIN, hi };
 
 const createDateFormat = (pattern) => (date, language) =>
   formatDate(date, pattern, DATE_LOCALES[language]);
-const createTimeFormat = (pattern) => (time, language) =>
-  formatDate(toIndiaDateTime(time), pattern, DATE_LOCALES[language]);
+const formatFullDate = createDateFormat('d MMM yyyy');
+
+// Everyday Hindi also says am and pm; the locale's own words for them are formal.
+const formatClockTime = (time) => formatDate(toIndiaDateTime(time), 'h:mm aaa');
 
 /** Used in locale files as `{{totalPaise, money}}`, and alone as `t('format.date', { value })`. */
 const FORMATS = {
@@ -16,15 +18,16 @@ const FORMATS = {
   exactMoney: formatMoney,
   integer: formatInteger,
   percent: (basisPoints) => `${basisPoints / 100}%`,
-  date: createDateFormat('d MMM yyyy'),
+  date: formatFullDate,
   shortDate: createDateFormat('d MMM'),
   dayDate: createDateFormat('EEE d MMM'),
   weekday: createDateFormat('EEEE'),
   shortWeekday: createDateFormat('EEE'),
   month: createDateFormat('MMMM yyyy'),
   shortMonth: createDateFormat('MMM'),
-  time: createTimeFormat('h:mm aaa'),
-  dateAndTime: createTimeFormat('d MMM yyyy, h:mm aaa'),
+  time: formatClockTime,
+  dateAndTime: (time, language) =>
+    `${formatFullDate(toIndiaDateTime(time), language)}, ${formatClockTime(time)}`,
 };
 
 export function addFormats(i18n) {
