@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary.js';
 import { ToastHost } from './src/components/ToastHost.js';
 import { AppearanceProvider } from './src/context/AppearanceProvider.js';
 import { RuntimeContext } from './src/context/RuntimeContext.js';
@@ -26,7 +27,9 @@ export default function App({ services, navigationRef }) {
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={i18n}>
             <AppearanceProvider>
-              <RootNavigator navigationRef={navigationRef} />
+              <CrashBoundary>
+                <RootNavigator navigationRef={navigationRef} />
+              </CrashBoundary>
               <ToastHost />
             </AppearanceProvider>
           </I18nextProvider>
