@@ -1,6 +1,5 @@
 const WARNING_CHECKS = {
   noPrice: (row) => row.pricePaise === null,
-  zeroPrice: (row) => row.pricePaise === 0,
   noTaxRate: (row) => row.defaultedFields.includes('taxRateBp'),
   noUnit: (row) => row.defaultedFields.includes('unit'),
   namesake: (row) => row.hasNamesake,

@@ -6,6 +6,7 @@ import { rejectCell } from './rowErrors.js';
 import { toMatchKey } from './textKeys.js';
 
 const PRODUCT_DEFAULTS = { unit: 'pcs', pricePaise: null, taxRateBp: 0, priceIncludesTax: false };
+const PRICE_FIELDS = ['pricePaise', 'casePricePaise', 'mrpPaise'];
 const MAX_BASE_SKU_LENGTH = 40;
 
 const getBaseSku = (name) => suggestSku(name, []).slice(0, MAX_BASE_SKU_LENGTH);
@@ -39,6 +40,13 @@ function createSkuGenerator(usedSkus) {
   };
 }
 
+/** Billing programs export 0 for a missing price. As a price, it would let staff sell for nothing. */
+function removeZeroPrices({ values }) {
+  for (const field of PRICE_FIELDS) {
+    if (values[field] === 0) delete values[field];
+  }
+}
+
 function toUpdatePayload({ stockQty, ...changes }) {
   return stockQty === undefined ? changes : { ...changes, openingStockQty: stockQty };
 }
@@ -59,6 +67,7 @@ export function planProductImport(
 
   for (const row of rows.filter(({ isRejected }) => !isRejected)) {
     const product = productsByRow.get(row);
+    removeZeroPrices(row);
     convertToPieces(row, product);
     const changesStock = 'stockQty' in row.values && row.values.stockQty !== product?.stockQty;
     if (changesStock && idsWithTransactions.has(product?.id)) {

@@ -95,3 +95,18 @@ test('warns of each default that a row with only a name gets', () => {
     ['noPrice', 'noTaxRate', 'noUnit'],
   );
 });
+
+test('imports a price of 0 as no price', () => {
+  const {
+    rows: [row],
+  } = planProducts(['Name|Price|Case size|Case price|MRP', 'Pen|0.00|10|0|0']);
+
+  assert.deepEqual(
+    [row.pricePaise, row.casePricePaise, row.mrpPaise],
+    [null, undefined, undefined],
+  );
+});
+
+test('keeps the price of an existing product whose row has a price of 0', () => {
+  assert.deepEqual(planProducts(['Name|Price', 'Tea Gold|0'], { records: [TEA] }).items, []);
+});
