@@ -3,6 +3,7 @@ import { toMatchKey } from './textKeys.js';
 
 const SAMPLE_COUNT = 3;
 const MAX_PREVIEW_LENGTH = 80;
+const BALANCE_SIGN_PATTERN = /^(dr|cr)\.?$/i;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns a spreadsheet's name for a column: 'A' for index 0, 'AA' for 26. */
@@ -37,6 +38,13 @@ function requireColumnIndex(columns, field, indexOrHeader) {
   return column.index;
 }
 
+/** Maps a column of Dr and Cr that follows the balance. In a ledger report it often has no header. */
+function mapBalanceSign(columnMapping, columns) {
+  const { index, samples = [] } = columns[columnMapping.openingBalancePaise + 1] ?? {};
+  const hasSigns = samples.some((text) => BALANCE_SIGN_PATTERN.test(text));
+  if (hasSigns && !Object.values(columnMapping).includes(index)) columnMapping.balanceSign = index;
+}
+
 /**
  * Returns the `columns` of a sheet and its `columnMapping`, from field name to column index. Each
  * entry of `overrides` moves a field to a column, given by index or header, or with null unmaps it.
@@ -50,10 +58,16 @@ export function buildLayout(header, dataRows, overrides = {}) {
   for (const [field, column] of Object.entries(overrides)) {
     if (column !== null) fieldsByIndex.set(requireColumnIndex(columns, field, column), field);
   }
+  const columnMapping = Object.fromEntries(
+    [...fieldsByIndex].map(([index, field]) => [field, index]),
+  );
+  if ('openingBalancePaise' in columnMapping && !('balanceSign' in overrides)) {
+    mapBalanceSign(columnMapping, columns);
+  }
   return {
     headerRowNumber: header.firstRowNumber,
     isHeaderRecognized: header.matchCount > 0,
     columns,
-    columnMapping: Object.fromEntries([...fieldsByIndex].map(([index, field]) => [field, index])),
+    columnMapping,
   };
 }

@@ -9,7 +9,8 @@ import { parseCell } from './parseCell.js';
 import { CellError, rejectCell, rejectRow } from './rowErrors.js';
 
 const BLANK_PATTERN = /^([-–—]*|n\/a|n\.a\.?)$/i;
-const TOTAL_PATTERN = /^((grand|sub)?[ -]?totals?|carried over|brought forward|कुल) ?:?$/i;
+const TOTAL_PATTERN =
+  /^((grand|sub|net|page)?[ -]?totals?( (amount|balance|dues?|outstanding|stock|value))?|carried over|brought forward|कुल) ?:?$/i;
 
 function selectSheet(kind, sheets, sheetName) {
   if (sheets.length === 0) throw createFileError('empty');

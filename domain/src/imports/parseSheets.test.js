@@ -74,3 +74,22 @@ test('rejects a decimal comma in a sheet that groups digits with commas', () => 
     [undefined, 1_200_000],
   );
 });
+
+test('skips a total that names what it sums', () => {
+  const lines = ['Name|Due', 'Om|5', 'Page Total|5', 'Total Outstanding :|5'];
+
+  assert.deepEqual(listNames(parseTable('customers', lines)), ['Om']);
+});
+
+test('maps a Dr/Cr column that has no header', () => {
+  const { layout } = parseTable('customers', ['Name|Balance', 'Om|500|Cr', 'Sai|600|Dr']);
+
+  assert.deepEqual(layout.columnMapping, { name: 0, openingBalancePaise: 1, balanceSign: 2 });
+});
+
+test('takes the Dr/Cr column beside the balance that columnMapping selects', () => {
+  const lines = ['Name|Opening balance|Dr/Cr|Closing balance|Dr/Cr', 'Om|500|Cr|600|Dr'];
+  const { layout } = parseTable('customers', lines, { columnMapping: { openingBalancePaise: 1 } });
+
+  assert.equal(layout.columnMapping.balanceSign, 2);
+});
