@@ -4,7 +4,7 @@ import { STATE_NAMES } from '../common/states.js';
 import { IMPORT_FIELDS } from './importFields.js';
 
 // Only other programs' layouts have these columns.
-const UNEXPORTED_FIELDS = ['secondaryUnit', 'advancePaise', 'balanceSign'];
+const UNEXPORTED_FIELDS = ['secondaryUnit', 'cgstRateBp', 'advancePaise', 'balanceSign'];
 
 const toRupees = (amountPaise) => amountPaise / PAISE_PER_RUPEE;
 const toYesOrNo = (isTrue) => (isTrue ? 'Yes' : 'No');

@@ -54,6 +54,7 @@ const PRODUCT_FIELDS = {
   barcode: defineField('code', 'Barcode | EAN | EAN code | बारकोड'),
   active: defineField('boolean', 'Active'),
   secondaryUnit: defineField('unit', 'Secondary unit (y) | Secondary unit'),
+  cgstRateBp: defineField('taxRate', 'CGST | CGST rate | Central tax'),
 };
 
 const CUSTOMER_FIELDS = {

@@ -1,3 +1,4 @@
+import { BASIS_POINTS_IN_WHOLE } from '../common/money.js';
 import { suggestSku } from '../products/suggestSku.js';
 import { convertToPieces } from './convertToPieces.js';
 import { createImportPlan } from './createImportPlan.js';
@@ -47,6 +48,16 @@ function removeZeroPrices({ values }) {
   }
 }
 
+/** Replaces `cgstRateBp`, which is half the GST rate, with `taxRateBp` unless the row has that too. */
+function convertCgstRate(row) {
+  const { cgstRateBp, taxRateBp } = row.values;
+  delete row.values.cgstRateBp;
+  if (cgstRateBp === undefined || taxRateBp > 0) return;
+
+  if (2 * cgstRateBp > BASIS_POINTS_IN_WHOLE) rejectCell(row, 'cgstRateBp', 'INVALID_TAX_RATE');
+  else row.values.taxRateBp = 2 * cgstRateBp;
+}
+
 function toUpdatePayload({ stockQty, ...changes }) {
   return stockQty === undefined ? changes : { ...changes, openingStockQty: stockQty };
 }
@@ -68,6 +79,7 @@ export function planProductImport(
   for (const row of rows.filter(({ isRejected }) => !isRejected)) {
     const product = productsByRow.get(row);
     removeZeroPrices(row);
+    convertCgstRate(row);
     convertToPieces(row, product);
     const changesStock = 'stockQty' in row.values && row.values.stockQty !== product?.stockQty;
     if (changesStock && idsWithTransactions.has(product?.id)) {

@@ -110,3 +110,16 @@ test('imports a price of 0 as no price', () => {
 test('keeps the price of an existing product whose row has a price of 0', () => {
   assert.deepEqual(planProducts(['Name|Price', 'Tea Gold|0'], { records: [TEA] }).items, []);
 });
+
+test('takes twice the CGST rate where a row has no GST rate', () => {
+  const { rows } = planProducts(['Name|CGST %|SGST %|IGST %', 'Tea|2.5|2.5|', 'Soap|9|9|0']);
+
+  assert.deepEqual(
+    rows.map((row) => row.taxRateBp),
+    [500, 1800],
+  );
+});
+
+test('rejects a CGST rate above 50%', () => {
+  assert.deepEqual(planProducts(['Name|CGST', 'Tea|60']).errorCodes, ['INVALID_TAX_RATE']);
+});
