@@ -202,7 +202,6 @@ test('docs counts the invoices and credit notes', () => {
   const padSequence = (sequence) => String(sequence).padStart(5, '0');
 
   assert.deepEqual(sheets.docs.map(Object.values), [
-    ['Credit Note', 'CN-00001', `CN-${padSequence(noteCount)}`, noteCount, 0],
     [
       'Invoices for outward supply',
       'INV-00001',
@@ -210,5 +209,6 @@ test('docs counts the invoices and credit notes', () => {
       invoiceCount,
       invoiceCount - sales.length,
     ],
+    ['Credit Note', 'CN-00001', `CN-${padSequence(noteCount)}`, noteCount, 0],
   ]);
 });

@@ -9,6 +9,7 @@ const MAX_SMALL_INVOICE_PAISE = 10_000_000;
 
 const INVOICE_KIND = {
   nature: 'Invoices for outward supply',
+  sortIndex: 0,
   numberField: 'invoiceNo',
   registeredSheet: B2B_SHEET,
   largeSheet: 'b2cl',
@@ -17,6 +18,7 @@ const INVOICE_KIND = {
 
 const CREDIT_NOTE_KIND = {
   nature: 'Credit Note',
+  sortIndex: 1,
   numberField: 'creditNoteNo',
   registeredSheet: 'cdnr',
   largeSheet: 'cdnur',
@@ -26,11 +28,11 @@ const CREDIT_NOTE_KIND = {
 // Orders 'INV-99999' before 'INV-100000'.
 const compareNumbers = new Intl.Collator('en', { numeric: true }).compare;
 
-function addToSeries(rows, { nature, numberField }, document) {
+function addToSeries(rows, { nature, sortIndex, numberField }, document) {
   const number = document[numberField];
   const series = rows.addToRow(
     'docs',
-    joinKey(nature, number.replace(/\d+$/, '')),
+    joinKey(sortIndex, number.replace(/\d+$/, '')),
     { nature, firstNumber: number, lastNumber: number },
     { documentCount: 1, cancelledCount: document.status === 'cancelled' ? 1 : 0 },
   );
