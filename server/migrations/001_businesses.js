@@ -64,7 +64,7 @@ const TABLES = {
     ref_id ${ID} NOT NULL,
     \`read\` BOOLEAN NOT NULL,
     at DATETIME(3) NOT NULL,
-    KEY by_user (business_id, user_id, at, version)`,
+    KEY by_user (business_id, user_id, version, at)`,
 
   review_items: `${RECORD_COLUMNS},
     status ENUM('open', 'accepted', 'discarded') NOT NULL,

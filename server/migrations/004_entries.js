@@ -87,7 +87,7 @@ const TABLES = {
     UNIQUE KEY by_invoice_no (business_id, invoice_no),
     KEY by_date (business_id, date, version),
     KEY by_balance (business_id, customer_id, balance_paise, date),
-    KEY by_status (business_id, status, cancelled_date),
+    KEY by_status (business_id, status, cancelled_date, version, employee_id, customer_id),
     CHECK (balance_paise BETWEEN 0 AND total_paise - paid_paise)`,
 
   sale_lines: `${buildChildColumns('sales', 'sale_id')},

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { toIndiaDate } from '@pheri/domain/common/indiaDate.js';
 import { processPushedItems } from '@pheri/domain/sync/processPushedItems.js';
 import { readOutcomes, writeOutcomes } from '../../repositories/pushOutcomes.js';
 import { runBusinessTransaction } from '../../repositories/runBusinessTransaction.js';
 import { writeMediaReferences } from '../media/mediaReferences.js';
+import { createOrderedId } from './createOrderedId.js';
 import { preloadBatch } from './preloadBatch.js';
 
 /** Applies `items` and stores their outcomes in one transaction. Returns a result for each. */
@@ -27,7 +27,7 @@ export function pushBatch({ database, getNow }, { id: userId, businessId }, item
       userId,
       storedOutcomes,
       now: getNow(),
-      createId: randomUUID,
+      createId: createOrderedId,
     });
 
     const version = await repository.saveChanges();
