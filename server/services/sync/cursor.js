@@ -33,9 +33,10 @@ export function encodeCursor(cursor) {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
+/** Returns undefined for a cursor in another release's format, so that its phone gets a reset. */
 export function decodeCursor(text) {
   try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
+    return cursorSchema.safeParse(JSON.parse(Buffer.from(text, 'base64url').toString())).data;
   } catch {
     throw new RuleError('INVALID_PAYLOAD', 'since is not a cursor from an earlier pull');
   }

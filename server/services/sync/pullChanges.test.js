@@ -91,6 +91,14 @@ test('a malformed cursor answers 400', async () => {
   await staff.agent.get('/sync/pull?since=12').expect(400, /INVALID_PAYLOAD/);
 });
 
+test('a cursor with unknown fields answers a reset', async () => {
+  const { staff } = await createBusiness();
+
+  const page = await staff.pullPage(Buffer.from('{"position":1}').toString('base64url'));
+
+  assert.equal(page.reset, true);
+});
+
 test('staff without a route hold only the business, themselves and the catalog', async () => {
   const { admin, staff, otherStaff, items } = await createBusiness();
   await staff.pushItems(items.listWorkdayItems());
