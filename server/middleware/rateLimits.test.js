@@ -41,7 +41,8 @@ test('the sign-in limit ends after 15 minutes', async (context) => {
   const { postJson, failSignIns, credentials } = await createLimitedApi();
   await failSignIns(10);
 
-  context.mock.timers.enable({ apis: ['Date'], now: Date.now() + 15 * 60 * 1000 });
+  const laterMs = Date.now() + 15 * 60 * 1000;
+  context.mock.method(Date, 'now', () => laterMs);
 
   await postJson('/auth/login', credentials).expect(200);
 });
