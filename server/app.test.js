@@ -28,8 +28,9 @@ function checkResponses(arbitrary, sendRequest) {
   const property = fc.asyncProperty(arbitrary, async (value) => {
     const { status, body } = await sendRequest(value);
     assert.ok(status < 500, `status ${status}`);
-    if (status !== 200)
+    if (status !== 200) {
       assert.deepEqual([typeof body.error.code, typeof body.error.message], ['string', 'string']);
+    }
   });
   return fc.assert(property, buildPropertyOptions(30));
 }

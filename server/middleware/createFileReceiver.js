@@ -24,9 +24,9 @@ export function createFileReceiver(maxBytes) {
   return function receiveFile(request, response, next) {
     parseMultipart(request, response, (error) => {
       if (error) next(describeUploadError(error, maxBytes));
-      else if (!request.file)
+      else if (!request.file) {
         next(new RuleError('INVALID_PAYLOAD', 'file: Expected a multipart file'));
-      else next();
+      } else next();
     });
   };
 }

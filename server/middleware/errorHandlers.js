@@ -21,8 +21,9 @@ function describeError(error) {
     return { status: 400, code: 'INVALID_PAYLOAD', message, details: { maxBytes: error.limit } };
   }
   // Express and its body parser mark their errors with a status. Their messages may quote the body.
-  if (error.status === 404)
+  if (error.status === 404) {
     return { status: 404, code: 'NOT_FOUND', message: 'The file does not exist' };
+  }
   if (error.status >= 400 && error.status < 500) {
     return {
       status: 400,

@@ -80,8 +80,9 @@ export async function writeChanges(connection, businessId, changes) {
   const deletions = changes.filter((change) => !change.record);
   for (const entity of entities.reverse()) {
     const ids = deletions.filter((change) => change.entity === entity).map(({ id }) => id);
-    if (ids.length > 0)
+    if (ids.length > 0) {
       await queryTable(connection, businessId, entity).whereIn('id', ids).delete();
+    }
   }
   await insertRows(
     connection,

@@ -30,8 +30,9 @@ export function createSyncRouter(dependencies) {
   router.get('/sync/pull', async (request, response) => {
     const { since } = parsePayload(pullQuerySchema, request.query);
     const page = await pullChanges(dependencies, request.user, since);
-    if (!page.hasMore)
+    if (!page.hasMore) {
       await recordSyncTime(dependencies.database, request.account, page.serverTime);
+    }
     response.json(page);
   });
 

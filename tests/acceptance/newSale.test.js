@@ -76,8 +76,9 @@ test("four taps from the day book repeat the last order for full cash at today's
   const app = await launchSignedIn(staff);
   await openTab('Day book');
 
-  for (const label of ['New sale', 'Repeat last order', 'Payment', 'Save sale'])
+  for (const label of ['New sale', 'Repeat last order', 'Payment', 'Save sale']) {
     await pressControl(label);
+  }
   await waitForInvoice();
 
   const { sale: sales } = await getSyncedRecords(app, admin);

@@ -78,10 +78,11 @@ export async function createAttendance(repository, { isMocked = false, ...payloa
   });
 
   if (dayBook && payload.kind === 'in') startDayBook(repository, dayBook, time);
-  if (!verified)
+  if (!verified) {
     await context.sendNotification({
       type: 'unverifiedCheck',
       refId: payload.id,
       params: { date },
     });
+  }
 }

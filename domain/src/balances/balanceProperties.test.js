@@ -51,8 +51,9 @@ async function applyStep(
   if (!item) return;
 
   const { status } = await pushItem(users.manager, item);
-  if (status === 'rejected')
+  if (status === 'rejected') {
     await pushItem(users.admin, items.buildAcceptance(item, { reason: 'Checked' }));
+  }
 }
 
 /** Calls `checkRecords` with the customer's records after each step of many random sequences. */

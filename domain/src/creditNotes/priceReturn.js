@@ -18,8 +18,9 @@ function sumReturnedValuePaise(saleLines) {
 }
 
 function assertReturnable(saleLine, { lineIndex, qty }) {
-  if (!saleLine)
+  if (!saleLine) {
     throw new RuleError('INVALID_PAYLOAD', `lineIndex ${lineIndex} is not on the sale`);
+  }
   const returnableQty = getReturnableQty(saleLine);
   if (qty > returnableQty) {
     const message = `qty ${qty} exceeds returnableQty ${returnableQty} at lineIndex ${lineIndex}`;

@@ -28,8 +28,9 @@ export function planDayBooks({ date, routes, users, dayBooks, choices = {} }) {
 
   for (const assignment of assignments) assignIfFree(assignment, choices[assignment.route.id]);
   for (const assignment of assignments) {
-    if (!(assignment.route.id in choices))
+    if (!(assignment.route.id in choices)) {
       assignIfFree(assignment, assignment.route.defaultEmployeeId);
+    }
   }
   return { assignments, freeEmployees };
 }

@@ -17,8 +17,9 @@ export function convertDecimalCommas(kind, dataRows, columnMapping) {
     .map(([, index]) => index);
   const hasNumberLike = (pattern) =>
     dataRows.some(({ cells }) => numericIndexes.some((index) => pattern.test(cells[index] ?? '')));
-  if (!hasNumberLike(DECIMAL_COMMA_PATTERN) || hasNumberLike(DECIMAL_POINT_PATTERN))
+  if (!hasNumberLike(DECIMAL_COMMA_PATTERN) || hasNumberLike(DECIMAL_POINT_PATTERN)) {
     return dataRows;
+  }
 
   return dataRows.map(({ rowNumber, cells }) => ({
     rowNumber,

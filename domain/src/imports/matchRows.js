@@ -45,9 +45,9 @@ export function matchRows(rows, records, { getIdentifier, isIdentified }) {
     const candidateRows = namesakeRows.filter((row) => listCandidates(row).length > 0);
     for (const row of candidateRows) {
       const candidates = listCandidates(row);
-      if (candidateRows.length === 1 && candidates.length === 1)
+      if (candidateRows.length === 1 && candidates.length === 1) {
         recordsByRow.set(row, candidates[0]);
-      else rejectRow(row, 'name', 'AMBIGUOUS_MATCH');
+      } else rejectRow(row, 'name', 'AMBIGUOUS_MATCH');
     }
   }
   return recordsByRow;

@@ -81,8 +81,9 @@ export async function checkStaffTerms(repository, context, { sale, customer, bus
   for (const [productId, lines] of groupBy(sale.lines, (line) => line.productId)) {
     const product = await requireRecord(repository, 'product', productId);
     const recentTerms = [product, ...filterHistorySince(product.priceHistory, graceStartDate)];
-    for (const line of lines)
+    for (const line of lines) {
       checkLinePrice(context, line, { recentTerms, priceListIds, canEditPrices });
+    }
     if (lines.every((line) => line.freeQty === 0 && line.discountBp === 0)) continue;
 
     const schemes = await repository.listRecords('schemesByProduct', productId);

@@ -105,8 +105,9 @@ export async function createSale(repository, payload, context) {
   const lines = await buildLines(repository, context, payload, customer);
   const sale = buildSale({ payload, entryFields, lines, business, customer });
   assertValidTotals(sale);
-  if (!canManage(context.user))
+  if (!canManage(context.user)) {
     await checkStaffTerms(repository, context, { sale, customer, business });
+  }
   await checkStockOfProducts(repository, context, sumQtyByProduct(lines));
   checkCreditLimit(context, customer, sale.balancePaise);
 

@@ -88,8 +88,9 @@ test('the printed round off is within a paisa a line of the rounding to the rupe
 
 test('CGST equals SGST at every rate', () =>
   checkEverySale(({ sale }) => {
-    for (const rate of calculateGstBreakdown(sale).rates)
+    for (const rate of calculateGstBreakdown(sale).rates) {
       assert.equal(rate.cgstPaise, rate.sgstPaise);
+    }
   }));
 
 test('returning everything in any order restores the stock and credits exactly the invoice', () =>

@@ -8,8 +8,9 @@ export function getNestedMap(parent, key) {
 }
 
 function addToIndex(index, queryName, record) {
-  for (const key of QUERIES[queryName].getKeys(record))
+  for (const key of QUERIES[queryName].getKeys(record)) {
     getNestedMap(index, key).set(record.id, record);
+  }
 }
 
 /**

@@ -65,12 +65,13 @@ export function ChoiceChips({ options, value, onChange, wraps, isOnBrand }) {
     />
   ));
 
-  if (wraps)
+  if (wraps) {
     return (
       <View role="radiogroup" style={styles.wrapping}>
         {chips}
       </View>
     );
+  }
   return (
     <ScrollView
       ref={scrollRef}

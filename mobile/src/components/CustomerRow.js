@@ -12,10 +12,12 @@ import { StatusBadge } from './StatusBadge.js';
 function BalanceStatus({ customer }) {
   const { t } = useTranslation();
   if (!customer.active) return <StatusBadge label={t('common.inactive')} />;
-  if (isOverCreditLimit(customer))
+  if (isOverCreditLimit(customer)) {
     return <StatusBadge label={t('customers.filters.overLimit')} tone="error" />;
-  if (customer.balancePaise < 0)
+  }
+  if (customer.balancePaise < 0) {
     return <StatusBadge label={t('customers.advance')} tone="success" />;
+  }
   return (
     <AppText variant="caption" tone="muted">
       {customer.balancePaise > 0 ? t('customers.due') : t('customers.nothingDue')}

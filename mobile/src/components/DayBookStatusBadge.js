@@ -13,13 +13,15 @@ export function DayBookStatusBadge({ dayBook, today }) {
   const { t } = useTranslation();
   const { status, receivedCashPaise } = dayBook;
 
-  if (isLeftOpen(dayBook, today))
+  if (isLeftOpen(dayBook, today)) {
     return <StatusBadge tone="warning" label={t('dayBooks.presets.leftOpen')} />;
+  }
   if (!hasUnsettledCash(dayBook)) {
     return <StatusBadge tone={STATUS_TONES[status]} label={t(`dayBooks.statuses.${status}`)} />;
   }
-  if (receivedCashPaise === null)
+  if (receivedCashPaise === null) {
     return <StatusBadge tone="warning" label={t('dayBooks.presets.cashDue')} />;
+  }
   return (
     <StatusBadge tone="error" label={describeCashDifference(t, getOpenDifferencePaise(dayBook))} />
   );

@@ -27,12 +27,13 @@ export function Panel({
   ];
   const content = <View style={!isFlush && [styles.padded, { gap }]}>{children}</View>;
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={panelStyle} {...viewProps}>
         {content}
       </View>
     );
+  }
   return (
     <TouchableRipple
       borderless

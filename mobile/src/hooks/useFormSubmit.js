@@ -21,7 +21,8 @@ export function useFormSubmit(form, onSubmit) {
     }
   }
 
-  if (Object.keys(errors).length > 0)
+  if (Object.keys(errors).length > 0) {
     return { submitForm, errorMessage: t('validation.checkFields') };
+  }
   return { submitForm, errorMessage: submitError && describeError(t, submitError) };
 }

@@ -41,8 +41,9 @@ export function useLifecycleActions(entity, { id, name, active }) {
   async function deleteRecord() {
     if (!(await syncEngine.runSync())) return refuseDeletion(t('common.lifecycle.offline'));
     const { hasTransactions } = await api.getJson(`/records/${entity}/${id}/transactions`);
-    if (hasTransactions)
+    if (hasTransactions) {
       return refuseDeletion(t(`common.lifecycle.hasTransactions.${entity}`, { name }));
+    }
 
     const isConfirmed = await askConfirmation({
       title: t('common.lifecycle.deleteTitle', { name }),

@@ -50,8 +50,9 @@ export function useSaveWithApproval() {
       await store.saveItems(intents);
       return 'saved';
     } catch (error) {
-      if (takesOverrideReason && canOverride(getUser().role, error.code))
+      if (takesOverrideReason && canOverride(getUser().role, error.code)) {
         return saveWithOverride(intents, error);
+      }
       if (canOverride('manager', error.code)) return sendForApproval(intents, error);
       throw error;
     }

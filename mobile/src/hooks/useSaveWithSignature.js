@@ -16,8 +16,9 @@ export function useSaveWithSignature(signatureRef) {
       outcome = await saveWithApproval(buildIntents(signatureKey), { takesOverrideReason: true });
       return outcome;
     } finally {
-      if (signatureKey && outcome === 'declined')
+      if (signatureKey && outcome === 'declined') {
         await mediaStore.discardMedia('signature', signatureKey);
+      }
     }
   };
 }

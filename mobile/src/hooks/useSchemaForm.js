@@ -13,8 +13,9 @@ export function useSchemaForm(schema, defaultValues) {
     const errors = {};
     for (const issue of result.error.issues) {
       const name = issue.path.join('.') || 'form';
-      if (!get(errors, name))
+      if (!get(errors, name)) {
         set(errors, name, { type: issue.code, message: describeIssue(t, issue) });
+      }
     }
     return { values: {}, errors };
   }

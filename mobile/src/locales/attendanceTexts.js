@@ -20,8 +20,9 @@ export function describeCauses(t, check) {
 }
 
 export function describeDistance(t, distanceM) {
-  if (distanceM < METRES_PER_KM)
+  if (distanceM < METRES_PER_KM) {
     return t('home.attendance.metres', { value: Math.round(distanceM) });
+  }
   return t('home.attendance.kilometres', { value: Number((distanceM / METRES_PER_KM).toFixed(1)) });
 }
 

@@ -8,8 +8,9 @@ export function describeLastSync(t, lastSyncedAt, serverTime) {
   if (!lastSyncedAt) return t('home.routes.neverSynced');
   const minuteCount = differenceInMinutes(serverTime, lastSyncedAt);
   if (minuteCount <= 1) return t('home.routes.syncedNow');
-  if (minuteCount <= MAX_RELATIVE_MINUTE_COUNT)
+  if (minuteCount <= MAX_RELATIVE_MINUTE_COUNT) {
     return t('home.routes.syncedMinutes', { minuteCount });
+  }
 
   const date = toIndiaDate(lastSyncedAt);
   if (date === toIndiaDate(serverTime)) return t('home.routes.syncedAt', { time: lastSyncedAt });

@@ -9,8 +9,9 @@ export function describeRejections(t, rejections) {
   }
 
   const body = describeError(t, rejection);
-  if (rejection.item.entity !== 'reviewItem')
+  if (rejection.item.entity !== 'reviewItem') {
     return { title: t('review.rejected', { count }), body };
+  }
   const isDecided = rejection.details?.cause === 'alreadyDecided';
   return { title: isDecided ? t('review.decisionIgnored') : t('review.rejectedAgain'), body };
 }

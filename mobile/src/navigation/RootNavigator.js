@@ -30,8 +30,9 @@ export function RootNavigator({ navigationRef }) {
 
   if (status === 'signedOut') return <SignedOutNavigator />;
   if (status === 'needsBusiness') return <CreateBusinessScreen />;
-  if (status !== 'signedIn')
+  if (status !== 'signedIn') {
     return <StartupScreen error={error} onRetry={sessionManager.restoreSession} />;
+  }
   return (
     <ClientProvider key={user.id} client={client}>
       <DialogProvider>

@@ -17,8 +17,9 @@ function createRuntime(services) {
   preferences.subscribe(updateLanguage);
   services.network.subscribe((isOnline) => connectivity.setState({ isOnline }));
   sessionManager.subscribe(({ client }, previous) => {
-    if (client && client !== previous.client)
+    if (client && client !== previous.client) {
       presentNewNotifications(client.store, services.pushGateway);
+    }
   });
 
   async function startRuntime() {

@@ -67,7 +67,8 @@ function createSaleDraftStore({ store, userStorage }) {
  * storage. A draft's key is the id of the review item or sale that it copies, else of its customer.
  */
 export function getSaleDraftStore(client) {
-  if (!draftStoresByClient.has(client))
+  if (!draftStoresByClient.has(client)) {
     draftStoresByClient.set(client, createSaleDraftStore(client));
+  }
   return draftStoresByClient.get(client);
 }

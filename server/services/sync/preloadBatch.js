@@ -23,8 +23,9 @@ export async function preloadBatch(repository, items) {
   const lines = payloads.flatMap((payload) => payload?.lines ?? []);
 
   for (const [entity, entityItems] of groupBy(items, (item) => item.entity)) {
-    if (Object.hasOwn(TABLES, entity))
+    if (Object.hasOwn(TABLES, entity)) {
       await repository.preloadRecords(entity, listIds(listPayloads(entityItems), 'id'));
+    }
   }
   await repository.preloadRecords('dayBook', listIds(payloads, 'dayBookId'));
   await repository.preloadRecords('customer', listIds(payloads, 'customerId'));

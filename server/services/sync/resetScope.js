@@ -39,8 +39,9 @@ function combineConditions(firstConditions, secondConditions) {
 function listRecentConditions(entity, scopes, startDate) {
   const conditions = combineConditions(scopes, [matchFrom('date', startDate)]);
   const addLaterEvent = (condition) => conditions.push(matchBoth(matchAny(scopes), condition));
-  if (entity === 'sale')
+  if (entity === 'sale') {
     addLaterEvent(matchBoth(matchStatus('cancelled'), matchFrom('cancelled_date', startDate)));
+  }
   if (entity === 'collection') addLaterEvent(matchFrom('reversed_date', startDate));
   return conditions;
 }

@@ -22,8 +22,9 @@ export async function openTab(name) {
 
 /** Chooses in a PickerField, which is a dialog on Android and a wheel in a sheet on iOS. */
 export async function choosePickerOption(label, optionLabel) {
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     await fireEventAsync.press(screen.getByRole('button', { name: label }));
+  }
   const picker = screen.getAllByLabelText(label).find((element) => element.props.items);
   const optionIndex = picker.props.items.findIndex((item) => item.label === optionLabel);
   await fireEventAsync(picker, 'valueChange', optionIndex);

@@ -138,7 +138,7 @@ function CollectionView({ collection, isNew }) {
 export default function CollectionViewScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { record, query } = useRecordOrFetch('collection', params.collectionId);
-  if (!record)
+  if (!record) {
     return (
       <MissingDocument
         title={t('collections.title')}
@@ -146,5 +146,6 @@ export default function CollectionViewScreen({ route: { params } }) {
         query={query}
       />
     );
+  }
   return <CollectionView collection={record} isNew={params.isNew} />;
 }

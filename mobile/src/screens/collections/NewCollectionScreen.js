@@ -67,8 +67,9 @@ export default function NewCollectionScreen({ navigation, route: { params = {} }
       createdAt: resentPayload?.createdAt ?? getNow(),
     };
     const outcome = await saveWithApproval([{ entity: 'collection', op: 'create', payload }]);
-    if (outcome === 'saved')
+    if (outcome === 'saved') {
       navigation.replace('CollectionView', { collectionId: payload.id, isNew: true });
+    }
     if (outcome === 'sentForApproval') navigation.goBack();
   }
 

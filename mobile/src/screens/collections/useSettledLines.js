@@ -24,7 +24,8 @@ export function useSettledLines({ allocations, unallocatedPaise }) {
       value: formatMoney(amountPaise),
     };
   });
-  if (unallocatedPaise > 0)
+  if (unallocatedPaise > 0) {
     lines.push({ label: t('customers.advance'), value: formatMoney(unallocatedPaise) });
+  }
   return lines;
 }

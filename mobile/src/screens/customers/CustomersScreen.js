@@ -37,7 +37,7 @@ function selectCustomers(customers, filter, routeId) {
 function NoCustomers({ canAdd, onAdd, onImport }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  if (!canAdd)
+  if (!canAdd) {
     return (
       <EmptyState
         icon="store-outline"
@@ -45,6 +45,7 @@ function NoCustomers({ canAdd, onAdd, onImport }) {
         message={t('customers.noRouteHint')}
       />
     );
+  }
 
   return (
     <>

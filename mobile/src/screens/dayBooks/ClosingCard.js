@@ -15,8 +15,9 @@ import { joinDetails } from '../../locales/joinDetails.js';
 /** A counted or received amount with its difference from `expectedPaise`, or `emptyText` if null. */
 function CashLine({ label, amountPaise, expectedPaise, emptyText }) {
   const { t } = useTranslation();
-  if (amountPaise === null)
+  if (amountPaise === null) {
     return <SummaryLine label={label} value={emptyText} valueTone="warning" />;
+  }
 
   const differencePaise = getCashDifferencePaise(amountPaise, expectedPaise);
   return (

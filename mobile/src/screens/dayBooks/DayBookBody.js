@@ -69,8 +69,9 @@ function DayBookSections({ details }) {
       {isClosed && <Notice icon="lock-outline" message={t('dayBooks.closedNotice')} />}
     </>
   );
-  if (section === 'entries')
+  if (section === 'entries') {
     return <EntryList rows={entryRows} header={header} footer={closeButton} />;
+  }
   // After a visit, the key clears the search and brings the next stop into view.
   return (
     <StopList

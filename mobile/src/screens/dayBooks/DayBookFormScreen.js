@@ -41,8 +41,9 @@ export default function DayBookFormScreen({ navigation, route: { params } }) {
     const { defaultEmployeeId } = routes.find((route) => route.id === id);
     const isDefaultActive = employees.some((employee) => employee.id === defaultEmployeeId);
     form.setValue('routeId', id, options);
-    if (isDefaultActive && !form.getValues('employeeId'))
+    if (isDefaultActive && !form.getValues('employeeId')) {
       form.setValue('employeeId', defaultEmployeeId, options);
+    }
   }
 
   function describeEmployee({ id, role }) {

@@ -86,11 +86,13 @@ function PresetChips({ filters: { today, preset, date, updateFilters } }) {
 
   for (const [value, isIncluded] of Object.entries(STATUS_PRESETS)) {
     const count = dayBooks.filter((dayBook) => isIncluded(dayBook, today)).length;
-    if (count > 0 || preset === value)
+    if (count > 0 || preset === value) {
       options.push({ value, label: `${t(`dayBooks.presets.${value}`)} (${count})` });
+    }
   }
-  if (preset === 'custom')
+  if (preset === 'custom') {
     options.unshift({ value: preset, label: t('format.shortDate', { value: date }) });
+  }
 
   return (
     <ChoiceChips

@@ -41,8 +41,9 @@ function NoStopsState({ routeId, isFiltered }) {
       />
     );
   }
-  if (!route)
+  if (!route) {
     return <EmptyState icon="map-marker-off-outline" title={t('dayBooks.routeNotAssigned')} />;
+  }
   return (
     <EmptyState
       icon="store-outline"

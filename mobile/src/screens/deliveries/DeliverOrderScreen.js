@@ -18,10 +18,12 @@ export default function DeliverOrderScreen({ navigation, route: { params } }) {
 
   function renderBody() {
     if (!order) return <RemoteStatus query={query} />;
-    if (!customer)
+    if (!customer) {
       return <EmptyState icon="truck-remove-outline" title={t('deliveries.unavailable')} />;
-    if (order.status === 'cancelled')
+    }
+    if (order.status === 'cancelled') {
       return <EmptyState icon="cancel" title={t('deliveries.cancelled')} />;
+    }
     if (order.status === 'delivered') return <DeliverySummary sale={order} customer={customer} />;
     if (!reviewEntry) return <DeliveryForm order={order} />;
     return (

@@ -44,8 +44,9 @@ function NoIncentives({ incentives, query, hasRules }) {
   const { t } = useTranslation();
   if (!incentives) return <RemoteStatus query={query} />;
   if (!hasRules) return <NoRules />;
-  if (incentives.length > 0)
+  if (incentives.length > 0) {
     return <EmptyState icon="trophy-outline" title={t('incentives.noBasis')} />;
+  }
   return (
     <EmptyState
       icon="calculator-variant-outline"

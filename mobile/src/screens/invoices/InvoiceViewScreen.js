@@ -131,8 +131,9 @@ function InvoiceView({ navigation, sale, isNew }) {
 export default function InvoiceViewScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { record: sale, query } = useRecordOrFetch('sale', params.saleId);
-  if (!sale)
+  if (!sale) {
     return <MissingDocument title={t('invoices.invoice')} recordId={params.saleId} query={query} />;
+  }
   return <InvoiceView navigation={navigation} sale={sale} isNew={params.isNew} />;
 }
 

@@ -82,8 +82,9 @@ export function InvoicedReturnForm({ saleId, resentPayload }) {
   const { t } = useTranslation();
   const { record: sale, query } = useRecordOrFetch('sale', saleId);
   if (!sale) return <MissingDocument title={t('returns.title')} recordId={saleId} query={query} />;
-  if (hasReturnableGoods(sale))
+  if (hasReturnableGoods(sale)) {
     return <ReturnableLines sale={sale} resentPayload={resentPayload} />;
+  }
 
   return (
     <StackScreen title={t('returns.title')} subtitle={sale.invoiceNo}>

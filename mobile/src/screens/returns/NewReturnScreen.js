@@ -24,8 +24,9 @@ export default function NewReturnScreen({ route: { params } }) {
   const resentPayload = useResentPayload(params.reviewItemId);
   const { saleId, customerId } = resentPayload ?? params;
 
-  if (saleId)
+  if (saleId) {
     return <InvoicedReturnForm key={saleId} saleId={saleId} resentPayload={resentPayload} />;
+  }
   if (resentPayload || params.isUninvoiced) {
     return <UninvoicedReturnForm customerId={customerId} resentPayload={resentPayload} />;
   }

@@ -19,7 +19,7 @@ export function NoProductsState({ isCatalogEmpty, isShowingAdded, onShowAll }) {
       />
     );
   }
-  if (!canManage(user))
+  if (!canManage(user)) {
     return (
       <EmptyState
         icon="package-variant"
@@ -27,6 +27,7 @@ export function NoProductsState({ isCatalogEmpty, isShowingAdded, onShowAll }) {
         message={t('sales.noProductsHint')}
       />
     );
+  }
   return (
     <EmptyState
       icon="package-variant"

@@ -18,8 +18,9 @@ export function useFilteredProducts({ activeProducts, usualProductIds, filter, q
   return useMemo(() => {
     if (query || filter === 'all') return matches;
     if (filter === 'added') return addedProductIds.map(productTable.getRecord).filter(Boolean);
-    if (filter === 'usual')
+    if (filter === 'usual') {
       return usualProductIds.map(productTable.getRecord).filter((product) => product?.active);
+    }
     return matches.filter((product) => product.categoryId === filter);
   }, [query, filter, matches, addedProductIds, usualProductIds, productTable]);
 }

@@ -40,8 +40,9 @@ export function MonthLockCard({ month }) {
 
   function renderAction() {
     if (!canChangeLock) return <AppText tone="muted">{t('transfer.lock.adminOnly')}</AppText>;
-    if (!isFinished && !isLocked)
+    if (!isFinished && !isLocked) {
       return <AppText tone="muted">{t('transfer.lock.notFinished')}</AppText>;
+    }
     return <AppButton label={t(`transfer.lock.${action}`)} onPress={toggleLock} />;
   }
 

@@ -11,8 +11,9 @@ export function buildReminderText(t, { business, customer, openSales }) {
     const { invoiceNo, date } = openSales.find((sale) => sale.id === saleId);
     return t('customers.reminder.bill', { invoiceNo, date, amountPaise });
   });
-  if (debts.length > debtLines.length)
+  if (debts.length > debtLines.length) {
     debtLines.push(t('customers.reminder.more', { count: debts.length - debtLines.length }));
+  }
 
   return [
     t('customers.reminder.opening', { customerName, businessName: business.name, balancePaise }),

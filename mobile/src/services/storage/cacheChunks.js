@@ -75,8 +75,9 @@ export function createChunkIndex(initialChunks) {
       const records = unchangedRecords.concat(Array.from(changedById.values()).filter(Boolean));
 
       staleChunks.push(...affected);
-      for (const group of splitByLength(records))
+      for (const group of splitByLength(records)) {
         newChunks.push({ key: createKey(), entity, records: group });
+      }
     }
     return { staleChunks, newChunks };
   }

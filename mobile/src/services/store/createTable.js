@@ -27,11 +27,12 @@ export function createTable(entity, getRepositories) {
   }
 
   function listRecordsBy(field, value) {
-    if (!groupsByField.has(field))
+    if (!groupsByField.has(field)) {
       groupsByField.set(
         field,
         groupBy(listRecords(), (record) => record[field]),
       );
+    }
     return groupsByField.get(field).get(value) ?? NO_RECORDS;
   }
 

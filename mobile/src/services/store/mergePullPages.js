@@ -37,10 +37,12 @@ export function mergePullPages(pages, { cache, userId, previousStartDate }) {
 
   for (const page of pages) {
     for (const entity of PULLED_ENTITIES) {
-      for (const id of page.removals[entity] ?? [])
+      for (const id of page.removals[entity] ?? []) {
         getNestedMap(changes, entity).set(id, undefined);
-      for (const record of page.changes[entity] ?? [])
+      }
+      for (const record of page.changes[entity] ?? []) {
         getNestedMap(changes, entity).set(record.id, record);
+      }
     }
   }
 

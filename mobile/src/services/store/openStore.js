@@ -49,8 +49,9 @@ export async function openStore({ userStorage, sessionUser, createId, getNow }) 
 
   function publishState(changedEntities, fields) {
     const tables = { ...store.getState().tables };
-    for (const entity of changedEntities)
+    for (const entity of changedEntities) {
       tables[entity] = createTable(entity, () => ({ cache, pending }));
+    }
     store.setState({ ...fields, tables });
   }
 
