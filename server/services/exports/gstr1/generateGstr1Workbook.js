@@ -1,6 +1,5 @@
 import { PassThrough } from 'node:stream';
 import { formatDate } from '@pheri/domain/common/indiaDate.js';
-import ExcelJS from 'exceljs';
 import { queryTable } from '../../../repositories/readRecords.js';
 import { readBatches, readInvoiceSummaries } from '../snapshots.js';
 import { toXmlText } from '../toXmlText.js';
@@ -61,6 +60,8 @@ function writeRows(sheet, rows) {
 
 /** Yields the bytes of the workbook. The B2B sheet, which grows with the sales, is never held whole. */
 export async function* generateGstr1Workbook(snapshot) {
+  // Loaded at first use, since it is a quarter of an idle server's memory.
+  const { default: ExcelJS } = await import('exceljs');
   const output = new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES });
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream: output,
