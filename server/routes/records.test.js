@@ -56,6 +56,23 @@ const SALE_FILTERS = {
   search: () => '100% pure',
 };
 
+for (const [clientName, expectedNumbers] of [
+  ['staff', ['INV-00002']],
+  ['otherStaff', []],
+]) {
+  test(`a search by ${clientName} for a whole invoice number finds [${expectedNumbers}]`, async () => {
+    const business = await createBusiness();
+    await business.staff.pushItems([business.items.buildSale(), business.items.buildSale()]);
+
+    const records = await listHistory(business[clientName], 'sale', { search: 'inv-00002' });
+
+    assert.deepEqual(
+      records.map((sale) => sale.invoiceNo),
+      expectedNumbers,
+    );
+  });
+}
+
 for (const [filterName, getFilterValue] of Object.entries(SALE_FILTERS)) {
   test(`${filterName} filters sales`, async () => {
     const { staff, items } = await createBusiness();

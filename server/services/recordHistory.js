@@ -9,7 +9,7 @@ import { parsePayload } from '@pheri/domain/common/parsePayload.js';
 import { RuleError } from '@pheri/domain/common/RuleError.js';
 import { joinKey, splitKey } from '@pheri/domain/sync/queries.js';
 import { z } from 'zod';
-import { readRecords } from '../repositories/readRecords.js';
+import { queryTable, readRecords } from '../repositories/readRecords.js';
 import { toSqlTime } from '../repositories/rowMapping.js';
 import { toColumnName } from '../repositories/tables.js';
 import { loadViewer, restrictToVisible } from './visibility.js';
@@ -85,13 +85,24 @@ async function readVisibleRecords({ database, getNow }, user, entity, refineQuer
   });
 }
 
+/** A search for a whole invoice number uses its index; any other search has to read the rows. */
+async function narrowSearch({ database }, { businessId }, filterValues) {
+  const { search, ...otherValues } = filterValues;
+  if (!search) return filterValues;
+  const sale = await queryTable(database, businessId, 'sale')
+    .where('invoice_no', search)
+    .first('id');
+  return sale ? { ...otherValues, invoiceNo: search } : filterValues;
+}
+
 /** Returns `{ records, cursor }`, newest first. `cursor` is null on the last page. */
 export async function listRecordHistory(dependencies, user, entity, queryParameters) {
   const { orderField, filters } = HISTORIES[entity];
   const schema = z
     .strictObject({ ...filters, cursor: buildPageCursorSchema(orderField) })
     .partial();
-  const { cursor, ...filterValues } = parsePayload(schema, { ...queryParameters });
+  const { cursor, ...requestedValues } = parsePayload(schema, { ...queryParameters });
+  const filterValues = await narrowSearch(dependencies, user, requestedValues);
   const pageSize = dependencies.limits.historyPageSize;
 
   const rows = await readVisibleRecords(dependencies, user, entity, (query) => {

@@ -40,6 +40,11 @@ function readRemovals(connection, { user }, position, rowLimit) {
     .limit(rowLimit);
 }
 
+// Managers get so many notifications that the optimizer would read them all through `by_version`.
+function forceCoveringIndex(query, entity) {
+  if (entity === 'notification') query.fromRaw('notifications FORCE INDEX (by_user)');
+}
+
 async function readChangedRecords(connection, viewer, entity, position, rowLimit) {
   const { businessId } = viewer.user;
   const conditions = position.resetWindow
@@ -53,6 +58,7 @@ async function readChangedRecords(connection, viewer, entity, position, rowLimit
 
   const queries = conditions.map((condition) =>
     limitToPosition(queryTable(connection, businessId, entity), position)
+      .modify(forceCoveringIndex, entity)
       .select('id', 'version')
       .where(condition),
   );
