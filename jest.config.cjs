@@ -57,6 +57,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which on two cores doubles the run.
   maxWorkers: '100%',
+  // A worker keeps each file's copy of React Native, and grows slow to collect and to exit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('phone', 'android', 'mobile/**/*'),
     createAcceptanceProject('android', 'android', '*'),

@@ -6,6 +6,15 @@ import { createApiBusiness } from '../../../server/testing/createApiBusiness.js'
 import { createTestPhone } from './createTestPhone.js';
 import { enterText, pressControl } from './userActions.js';
 
+const launchedServices = [];
+
+// A sync that is still running when its test ends would keep Jest's worker alive.
+afterEach(() => {
+  for (const services of launchedServices.splice(0)) {
+    getRuntime(services).sessionManager.getState().client?.api.abortRequests();
+  }
+});
+
 /** Creates a business on the real server; see `createApiBusiness`. */
 export function createBusiness() {
   return createApiBusiness(process.env.TEST_API_URL);
@@ -14,6 +23,7 @@ export function createBusiness() {
 /** Mounts the whole app on `phone`. */
 export async function launchApp(phone = createTestPhone()) {
   const services = phone.createServices();
+  launchedServices.push(services);
   const navigationRef = createRef();
   const getClient = () => getRuntime(services).sessionManager.getState().client;
   await renderAsync(<App services={services} navigationRef={navigationRef} />);
