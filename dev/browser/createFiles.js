@@ -3,7 +3,7 @@ export function createFiles(store) {
   return {
     writeBytes: (root, path, bytes) => store.setItem(`${root}/${path}`, bytes),
     readBytes: (root, path) => store.getItem(`${root}/${path}`),
-    remove: (root, path) => store.removeItem(`${root}/${path}`),
+    removeFile: (root, path) => store.removeItem(`${root}/${path}`),
     async listNames(root, directoryPath) {
       const prefix = `${root}/${directoryPath}/`;
       const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));

@@ -23,7 +23,7 @@ function createFiles(bytesByPath) {
   return {
     writeBytes: async (root, path, bytes) => void bytesByPath.set(`${root}/${path}`, bytes),
     readBytes: async (root, path) => bytesByPath.get(`${root}/${path}`) ?? null,
-    remove: async (root, path) => void bytesByPath.delete(`${root}/${path}`),
+    removeFile: async (root, path) => void bytesByPath.delete(`${root}/${path}`),
     async listNames(root, directoryPath) {
       const prefix = `${root}/${directoryPath}/`;
       return [...bytesByPath.keys()]

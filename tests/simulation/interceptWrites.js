@@ -33,9 +33,9 @@ function interceptFiles(files, checkWrite) {
       checkWrite({ isRemoval: false });
       await files.writeBytes(root, path, bytes);
     },
-    async remove(root, path) {
+    async removeFile(root, path) {
       checkWrite({ isRemoval: true });
-      await files.remove(root, path);
+      await files.removeFile(root, path);
     },
   };
 }

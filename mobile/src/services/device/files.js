@@ -26,9 +26,9 @@ async function listNames(root, directoryPath) {
 }
 
 /** Deletes the file at `path`, if it exists. */
-async function remove(root, path) {
+async function removeFile(root, path) {
   const file = new File(getRootDirectory(root), path);
   if (file.exists) file.delete();
 }
 
-export const files = { writeBytes, readBytes, listNames, remove };
+export const files = { writeBytes, readBytes, listNames, removeFile };

@@ -34,8 +34,8 @@ test('lists nothing for an absent directory', async () => {
 });
 
 test('remove is idempotent', async () => {
-  await files.remove('documents', PATH);
-  await files.remove('documents', PATH);
+  await files.removeFile('documents', PATH);
+  await files.removeFile('documents', PATH);
 
   expect(await files.readBytes('documents', PATH)).toBeNull();
 });

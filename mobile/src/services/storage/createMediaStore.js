@@ -55,7 +55,7 @@ export function createMediaStore({ services, api, userCipher, userId }) {
     const file = { bytes, fileName, mimeType: MIME_TYPES[kind] };
     await api.postFile('/media', { file, fields: { kind, key }, timeout: UPLOAD_TIMEOUT_MS });
     await Promise.allSettled([files.writeBytes('cache', path, encryptedBytes)]);
-    await files.remove('documents', path);
+    await files.removeFile('documents', path);
   }
 
   /** Returns the names of the files that wait for upload, without the truncated ones. */
@@ -83,7 +83,7 @@ export function createMediaStore({ services, api, userCipher, userId }) {
     saveMedia,
     readMedia,
     /** Deletes a file that no entry will refer to. */
-    discardMedia: (kind, key) => files.remove('documents', getPath(kind, key)),
+    discardMedia: (kind, key) => files.removeFile('documents', getPath(kind, key)),
     readDataUri: async (kind, key) =>
       `data:${MIME_TYPES[kind]};base64,${base64.fromByteArray(await readMedia(kind, key))}`,
     listPendingFiles,
